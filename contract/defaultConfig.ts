@@ -1,0 +1,12 @@
+import type { AppConfig } from './schemas/config'
+
+/** What the app assumes until it has reached the server. */
+export const DEFAULT_CONFIG: AppConfig = {
+  consularNumber: '+82-2-3210-0404',
+  contactEmail: null,
+  publicUrl: '',
+  providers: { kakao: false, google: false, apple: false },
+  mail: false,
+  push: false,
+  algolia: null,
+}

@@ -1,0 +1,18 @@
+import { accountErrors } from './errors/accounts'
+import { benefitErrors } from './errors/benefits'
+import { generalErrors } from './errors/general'
+import { mediaErrors } from './errors/media'
+import { moderationErrors } from './errors/moderation'
+import { postErrors } from './errors/posts'
+
+/** Every error code with its status and English message. `{name}` is filled from `details`. */
+export const ERRORS = {
+  ...generalErrors,
+  ...accountErrors,
+  ...postErrors,
+  ...mediaErrors,
+  ...moderationErrors,
+  ...benefitErrors,
+} satisfies Record<string, readonly [status: number, message: string]>
+
+export type ErrorCode = keyof typeof ERRORS

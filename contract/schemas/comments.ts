@@ -1,0 +1,45 @@
+import { z } from 'zod'
+import { PAGE_SIZE, TEXT_LIMITS } from '../limits'
+import { ContentStatus, Id, Instant, pageOf, pageQuery, paragraphs } from './common'
+import { Author } from './users'
+
+export const Comment = z.object({
+  id: Id,
+  postId: Id,
+  authorId: Id,
+  author: Author,
+  body: z.string(),
+  replyToId: Id.nullable(),
+  replyTo: z
+    .object({ author: Author, excerpt: z.string() })
+    .nullable()
+    .describe('Null too when the reader may not see the comment that this answers'),
+  threadId: Id.nullable().describe('For a reply, the top-level comment that it shows under'),
+  reportCount: z.int(),
+  status: ContentStatus,
+  createdAt: Instant,
+})
+export type Comment = z.infer<typeof Comment>
+
+export const CommentPage = pageOf(Comment).extend({
+  previousCursor: z.string().nullable().describe('Leads to earlier comments, after `around`'),
+})
+export type CommentPage = z.infer<typeof CommentPage>
+
+export const CommentQuery = pageQuery(PAGE_SIZE.comments).extend({
+  around: Id.optional().describe('Starts shortly before this comment; 404 when it is gone'),
+})
+export type CommentQuery = z.infer<typeof CommentQuery>
+
+export const NewComment = z.object({
+  postId: Id,
+  body: paragraphs(TEXT_LIMITS.comment),
+  replyToId: Id.nullish(),
+})
+export type NewComment = z.infer<typeof NewComment>
+
+export const OwnComment = Comment.extend({ postTitle: z.string() })
+export type OwnComment = z.infer<typeof OwnComment>
+
+export const AcceptedComment = z.object({ commentId: Id.nullable() })
+export type AcceptedComment = z.infer<typeof AcceptedComment>

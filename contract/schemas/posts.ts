@@ -1,0 +1,108 @@
+import { z } from 'zod'
+import { checkHashtags, cleanHashtags } from '../hashtags'
+import { PAGE_SIZE, TEXT_LIMITS } from '../limits'
+import { ArticleDetails } from './articles'
+import { Comment, CommentPage } from './comments'
+import {
+  ContentStatus,
+  CountryCode,
+  Id,
+  Instant,
+  line,
+  PageQuery,
+  paragraphs,
+  rule,
+} from './common'
+import { Media } from './media'
+import { CityName } from './places'
+import { Author } from './users'
+
+export const BoardType = z.enum(['country', 'city', 'free', 'inquiry'])
+export type BoardType = z.infer<typeof BoardType>
+
+export const Post = z.object({
+  id: Id,
+  authorId: Id.nullable(),
+  author: Author.nullable().describe('Null for the articles that ship with the product'),
+  boardType: BoardType,
+  countryCode: CountryCode.nullable(),
+  cityId: Id.nullable(),
+  city: CityName.nullable(),
+  title: z.string(),
+  body: z.string().describe('In a list, only its start, except for articles'),
+  hashtags: z.array(z.string()),
+  media: z.array(Media).describe('In a list, only the cover'),
+  likeCount: z.int(),
+  commentCount: z.int(),
+  reportCount: z.int(),
+  status: ContentStatus,
+  acceptedCommentId: Id.nullable().describe('Set when the question is solved'),
+  isArticle: z.boolean(),
+  article: ArticleDetails.optional(),
+  liked: z.boolean(),
+  bookmarked: z.boolean(),
+  createdAt: Instant,
+  updatedAt: Instant,
+})
+export type Post = z.infer<typeof Post>
+
+export const PostDetail = Post.extend({
+  comments: CommentPage,
+  acceptedComment: Comment.nullable(),
+})
+export type PostDetail = z.infer<typeof PostDetail>
+
+/** All that is sent of a hidden post, except to its author and operators. */
+export const HiddenPost = z.strictObject({ id: Id, status: z.literal('hidden') })
+export type HiddenPost = z.infer<typeof HiddenPost>
+
+export const Hashtags = z
+  .array(z.string().max(1000))
+  .max(100)
+  .overwrite(cleanHashtags)
+  .superRefine(rule(checkHashtags))
+
+export const NewPost = z.object({
+  boardType: BoardType,
+  countryCode: CountryCode.nullish(),
+  cityId: Id.nullish(),
+  title: line(TEXT_LIMITS.title),
+  body: paragraphs(TEXT_LIMITS.body),
+  hashtags: Hashtags.optional(),
+  mediaIds: z.array(Id).optional(),
+})
+export type NewPost = z.infer<typeof NewPost>
+
+export const PostChanges = NewPost.partial()
+export type PostChanges = z.infer<typeof PostChanges>
+
+export const PostSort = z.enum(['new', 'likes'])
+export type PostSort = z.infer<typeof PostSort>
+
+export const Scope = z.union([z.enum(['all', 'free', 'inquiry']), CountryCode])
+
+/** Clients that fill in a URL template send `cityId=` for "none". */
+const unlessBlank = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value) => (value === '' ? undefined : value), schema)
+
+export const BoardQuery = PageQuery.extend({
+  scope: unlessBlank(Scope.default('all')),
+  cityId: unlessBlank(Id.optional()),
+  sort: unlessBlank(PostSort.default('new')),
+  unanswered: unlessBlank(z.stringbool().default(false)),
+  ids: z
+    .union([z.string(), z.array(z.string())])
+    .transform((ids) => [ids].flat().flatMap((list) => list.split(',').filter(Boolean)))
+    .pipe(z.array(Id).max(PAGE_SIZE.max))
+    .optional()
+    .describe('Comma-separated; gives these posts in this order instead of a board'),
+})
+export type BoardQuery = z.infer<typeof BoardQuery>
+
+export const Switch = z.object({ on: z.boolean().optional().describe('Left out, it toggles') })
+
+export const LikeState = z.object({ liked: z.boolean(), likeCount: z.int() })
+export type LikeState = z.infer<typeof LikeState>
+
+export const BookmarkState = z.object({ bookmarked: z.boolean() })
+export type BookmarkState = z.infer<typeof BookmarkState>
