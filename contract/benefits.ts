@@ -1,0 +1,42 @@
+import { serviceDate } from './calendar'
+import { checkText, type Problem } from './text'
+
+export const BENEFIT_CATEGORIES = ['lodging', 'food', 'tour'] as const
+
+export type BenefitCategory = (typeof BENEFIT_CATEGORIES)[number]
+
+const LINK_LENGTH = { min: 1, max: 2000 }
+
+/** Inclusive calendar days in the service's time zone, as `YYYY-MM-DD`. */
+interface Validity {
+  validFrom: string
+  validTo: string
+}
+
+export type BenefitState = 'upcoming' | 'running' | 'ended'
+
+/** Only a running deal is listed. One that the operator switched off has ended. */
+export function benefitState(benefit: Validity & { active: boolean }, now: Date): BenefitState {
+  const today = serviceDate(now)
+  if (!benefit.active || today > benefit.validTo) return 'ended'
+  return today < benefit.validFrom ? 'upcoming' : 'running'
+}
+
+export function checkValidity({ validFrom, validTo }: Validity): Problem | undefined {
+  return validTo < validFrom ? { code: 'dates_reversed' } : undefined
+}
+
+export function checkDealLink(link: string): Problem | undefined {
+  return checkText(link, LINK_LENGTH) ?? (isHttpsLink(link) ? undefined : { code: 'not_https' })
+}
+
+function isHttpsLink(link: string): boolean {
+  if (!/^https:\/\/\S+$/i.test(link)) return false
+  try {
+    // `https://partner.example@other.example` only looks like the partner's address.
+    const { username, password } = new URL(link)
+    return !username && !password
+  } catch {
+    return false
+  }
+}

@@ -1,0 +1,4 @@
+/** The link that opens the dialler on a number written for people, such as +82-2-3210-0404. */
+export function phoneLink(number: string): string {
+  return `tel:${number.replace(/[^+\d]/g, '')}`
+}
