@@ -1,0 +1,50 @@
+import type { QueryKey } from '@tanstack/vue-query'
+import type { Post } from '#contract/schemas/posts'
+import { mapPosts, postsIn, type PostListData } from './postShapes'
+import { invalidate, queryClient, viewerKey } from './queryClient'
+
+/** Every list of posts lives under this key, so that one change reaches them all. */
+export const postListKey = (...parts: unknown[]) => viewerKey('posts', ...parts)
+
+/** Holds the answer of `GET /posts/{id}`, for articles too. */
+export const postKey = (id: unknown) => viewerKey('post', id)
+
+export const invalidatePostLists = (...parts: unknown[]) => invalidate('posts', ...parts)
+
+function cachedLists() {
+  return queryClient.getQueriesData<PostListData>({ queryKey: postListKey() })
+}
+
+/** A local edit is no sign that the rest is fresh, so the entry keeps its age. */
+function edit<Data>(key: QueryKey, change: (data: Data) => Data) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState<Data>(key) ?? {}
+  if (data) queryClient.setQueryData(key, change(data), { updatedAt: dataUpdatedAt })
+}
+
+function editLists(matches: (post: Post) => boolean, change: (posts: Post[]) => Post[]) {
+  for (const [key, data] of cachedLists()) {
+    if (postsIn(data).some(matches)) edit<PostListData>(key, (list) => mapPosts(list, change))
+  }
+}
+
+/** The post as some list has it, to draw its screen before the server answers. */
+export function findCachedPost(id: string): Post | undefined {
+  return cachedLists()
+    .flatMap(([, data]) => postsIn(data))
+    .find((post) => post.id === id)
+}
+
+/** Changes a post in every cached list, and on its own screen. */
+export function patchPost(id: string, changes: Partial<Post>): void {
+  const patch = (post: Post) => (post.id === id ? { ...post, ...changes } : post)
+  editLists(
+    (post) => post.id === id,
+    (posts) => posts.map(patch),
+  )
+  edit<Post>(postKey(id), (post) => ('title' in post ? patch(post) : post))
+}
+
+/** Takes posts out of every cached list, as after a deletion or a block. */
+export function removePosts(matches: (post: Post) => boolean): void {
+  editLists(matches, (posts) => posts.filter((post) => !matches(post)))
+}

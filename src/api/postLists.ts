@@ -1,0 +1,33 @@
+import { toValue, type MaybeRefOrGetter } from 'vue'
+import type { Page } from '#contract/schemas/common'
+import type { Post, PostSort } from '#contract/schemas/posts'
+import { api } from './client'
+import { postListKey } from './postCache'
+import { usePagedQuery } from './usePagedQuery'
+
+export interface Board {
+  /** `all`, a country code, `free` or `inquiry`. */
+  scope: string
+  cityId?: string
+  sort?: PostSort
+  unanswered?: boolean
+}
+
+export function useBoard(board: MaybeRefOrGetter<Board>) {
+  // Defaults are left out, so that Home and Boards share one list when they show the same posts.
+  function query() {
+    const { scope, cityId, sort, unanswered } = toValue(board)
+    return {
+      scope,
+      cityId,
+      sort: sort === 'new' ? undefined : sort,
+      unanswered: unanswered || undefined,
+    }
+  }
+
+  return usePagedQuery({
+    key: () => postListKey('board', query()),
+    fetchPage: (cursor) => api.get<Page<Post>>('/posts', { ...query(), cursor }),
+    offline: true,
+  })
+}

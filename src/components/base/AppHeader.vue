@@ -1,0 +1,76 @@
+<script setup lang="ts">
+import { IonHeader } from '@ionic/vue'
+
+defineProps<{ title?: string; large?: boolean }>()
+</script>
+
+<template>
+  <IonHeader class="ion-no-border">
+    <div class="header">
+      <div class="bar" :class="{ large, custom: $slots.title }">
+        <div v-if="!large" class="side"><slot name="start" /></div>
+        <div class="title">
+          <h1 v-if="title" :class="$slots.title ? 'visually-hidden' : 'clamp'">{{ title }}</h1>
+          <slot name="title" />
+        </div>
+        <div class="side end"><slot name="actions" /></div>
+      </div>
+      <slot />
+    </div>
+  </IonHeader>
+</template>
+
+<style scoped lang="scss">
+.header {
+  padding: var(--ion-safe-area-top, 0) var(--ion-safe-area-right, 0) 0 var(--ion-safe-area-left, 0);
+  background: var(--color-surface);
+}
+
+.bar {
+  display: flex;
+  align-items: center;
+  min-height: 56px;
+  padding-inline: 4px;
+}
+
+.side {
+  display: flex;
+  flex: 1 0 0;
+  align-items: center;
+  min-width: max-content;
+}
+
+.end {
+  justify-content: flex-end;
+}
+
+.title {
+  min-width: 0;
+  padding-inline: 4px;
+}
+
+h1 {
+  font-size: var(--text-title);
+}
+
+.large,
+.custom {
+  .title {
+    flex: 1;
+  }
+
+  .side {
+    flex: none;
+  }
+}
+
+.large {
+  .title {
+    padding-inline-start: 12px;
+  }
+
+  h1 {
+    font-size: var(--text-heading);
+  }
+}
+</style>

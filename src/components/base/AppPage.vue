@@ -1,0 +1,101 @@
+<script setup lang="ts">
+import { IonContent, IonFooter, IonPage } from '@ionic/vue'
+import { defineAsyncComponent, onMounted, useTemplateRef } from 'vue'
+import type { RouteName } from '@/utils/routes'
+import AppHeader from './AppHeader.vue'
+import { providePage } from './pageContext'
+import { useGoBack } from './useGoBack'
+import BackButton from './BackButton.vue'
+
+const PullToRefresh = defineAsyncComponent(() => import('./PullToRefresh.vue'))
+
+const { title = undefined, backTo = 'home' } = defineProps<{
+  title?: string
+  /** One of the five tabs: a large title and no back button. */
+  tab?: boolean
+  /** Where Back leads when the screen was opened directly. */
+  backTo?: RouteName
+  /** A white ground instead of the grey one that cards sit on. */
+  plain?: boolean
+  padded?: boolean
+}>()
+
+const { scroller, pullTasks, returnTasks } = providePage()
+const content = useTemplateRef<{ $el: HTMLIonContentElement }>('content')
+const goBack = useGoBack(backTo)
+
+onMounted(async () => {
+  scroller.value = await content.value?.$el.getScrollElement()
+})
+
+const runAll = (tasks: Set<() => unknown>) => Promise.allSettled([...tasks].map((task) => task()))
+
+defineExpose({ scroller })
+</script>
+
+<template>
+  <IonPage v-on="{ ionViewWillEnter: () => runAll(returnTasks) }">
+    <AppHeader :title :large="tab">
+      <template v-if="!tab" #start>
+        <slot name="start"><BackButton @click="goBack" /></slot>
+      </template>
+      <template v-if="$slots.title" #title><slot name="title" /></template>
+      <template #actions><slot name="actions" /></template>
+      <slot name="toolbar" />
+    </AppHeader>
+    <IonContent ref="content" :class="{ plain }">
+      <PullToRefresh v-if="pullTasks.size" :refresh="() => runAll(pullTasks)" />
+      <div
+        class="body"
+        :class="{
+          padded,
+          'above-home-bar': !tab && !$slots.footer,
+          'above-button': $slots.floating,
+        }"
+      >
+        <slot />
+      </div>
+      <div v-if="$slots.floating" slot="fixed" class="floating"><slot name="floating" /></div>
+    </IonContent>
+    <IonFooter v-if="$slots.footer" class="ion-no-border">
+      <div class="footer"><slot name="footer" /></div>
+    </IonFooter>
+  </IonPage>
+</template>
+
+<style scoped lang="scss">
+.plain {
+  --background: var(--color-surface);
+}
+
+.body {
+  padding-inline: var(--ion-safe-area-left, 0) var(--ion-safe-area-right, 0);
+}
+
+.padded {
+  padding: var(--gutter);
+}
+
+.above-home-bar {
+  padding-bottom: calc(var(--gutter) + var(--ion-safe-area-bottom, 0px));
+}
+
+.above-button {
+  padding-bottom: 5.5rem;
+}
+
+.floating {
+  right: var(--gutter);
+  bottom: var(--gutter);
+}
+
+.footer {
+  padding: 8px var(--gutter) max(8px, var(--ion-safe-area-bottom, 0px));
+  border-top: var(--hairline);
+  background: var(--color-surface);
+
+  &:empty {
+    display: none;
+  }
+}
+</style>

@@ -1,0 +1,18 @@
+<script setup lang="ts">
+defineProps<{ label: string }>()
+</script>
+
+<template>
+  <div class="chip-row" role="group" :aria-label="label"><slot /></div>
+</template>
+
+<style scoped lang="scss">
+.chip-row {
+  display: flex;
+  gap: 6px;
+  overflow-x: auto;
+  min-height: max(var(--target), 1.27rem + 14px);
+  padding-inline: var(--gutter);
+  scrollbar-width: none;
+}
+</style>

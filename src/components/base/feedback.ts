@@ -1,0 +1,78 @@
+import { errorMessage, hasCode } from '@/api/errors'
+import { common } from '@/utils/i18n/messages/common'
+
+const TOAST_MS = { plain: 3000, withAction: 6000 }
+
+export const loadOverlays = () => import('./overlays')
+
+export interface Action {
+  label: string
+  icon?: string
+  destructive?: boolean
+  run: () => unknown
+}
+
+let shownToast: HTMLIonToastElement | undefined
+
+export async function showToast(message: string, action?: Action): Promise<void> {
+  const { toastController } = await loadOverlays()
+  const toast = await toastController.create({
+    message,
+    duration: action ? TOAST_MS.withAction : TOAST_MS.plain,
+    buttons: action && [{ text: action.label, handler: () => void action.run() }],
+  })
+  void shownToast?.dismiss()
+  shownToast = toast
+  await toast.present()
+}
+
+/** Says why an action failed. The router answers `sign_in_required` by itself. */
+export async function showError(error: unknown): Promise<void> {
+  if (!hasCode(error, 'account_changed', 'sign_in_required')) await showToast(errorMessage(error))
+}
+
+interface Question {
+  title: string
+  message?: string
+  confirmLabel?: string
+  cancelLabel?: string
+  destructive?: boolean
+}
+
+export async function confirmAction(question: Question): Promise<boolean> {
+  const { alertController } = await loadOverlays()
+  const role = question.destructive ? 'destructive' : 'confirm'
+  const alert = await alertController.create({
+    header: question.title,
+    message: question.message,
+    buttons: [
+      { text: question.cancelLabel ?? common('cancel'), role: 'cancel' },
+      { text: question.confirmLabel ?? common('confirm'), role },
+    ],
+  })
+  const answer = alert.onDidDismiss()
+  await alert.present()
+  return (await answer).role === role
+}
+
+/** Runs the chosen action once the sheet has closed. */
+export async function showActions(actions: Action[], title?: string): Promise<void> {
+  const { actionSheetController } = await loadOverlays()
+  const sheet = await actionSheetController.create({
+    header: title,
+    htmlAttributes: title ? {} : { 'aria-label': common('more') },
+    buttons: [
+      ...actions.map(({ label, icon, destructive }, index) => ({
+        text: label,
+        icon,
+        role: destructive ? 'destructive' : undefined,
+        data: { index },
+      })),
+      { text: common('cancel'), role: 'cancel' },
+    ],
+  })
+  const choice = sheet.onDidDismiss<{ index: number }>()
+  await sheet.present()
+  const { data } = await choice
+  if (data) await actions[data.index]?.run()
+}

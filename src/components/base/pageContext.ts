@@ -1,0 +1,45 @@
+import {
+  inject,
+  onScopeDispose,
+  provide,
+  shallowReactive,
+  shallowRef,
+  type InjectionKey,
+} from 'vue'
+
+type Task = () => unknown
+
+function createPage() {
+  return {
+    scroller: shallowRef<HTMLElement>(),
+    pullTasks: shallowReactive(new Set<Task>()),
+    returnTasks: new Set<Task>(),
+  }
+}
+
+const PAGE: InjectionKey<ReturnType<typeof createPage>> = Symbol('page')
+
+export function providePage() {
+  const page = createPage()
+  provide(PAGE, page)
+  return page
+}
+
+function register(tasks: Set<Task> | undefined, task: Task) {
+  tasks?.add(task)
+  onScopeDispose(() => tasks?.delete(task))
+}
+
+/** For parts inside an `AppPage`, which offers pull-to-refresh once any of them asks. */
+export function onPullToRefresh(task: Task) {
+  register(inject(PAGE, undefined)?.pullTasks, task)
+}
+
+/** Runs whenever the enclosing page comes into view; Ionic does not mount it again. */
+export function onPageReturn(task: Task) {
+  register(inject(PAGE, undefined)?.returnTasks, task)
+}
+
+export function usePageScroller() {
+  return inject(PAGE, undefined)?.scroller ?? shallowRef<HTMLElement>()
+}

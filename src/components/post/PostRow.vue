@@ -1,0 +1,107 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import { RouterLink } from 'vue-router'
+import { postText } from '#contract/articles'
+import type { Post } from '#contract/schemas/posts'
+import { boardName } from '@/api/places'
+import { authorName, placeName } from '@/utils/format/names'
+import { formatAge } from '@/utils/format/time'
+import { language } from '@/utils/i18n'
+import { t } from '@/utils/i18n/messages/boards'
+import { common } from '@/utils/i18n/messages/common'
+import { postRoute } from '@/utils/routes'
+import AppBadge from '../base/AppBadge.vue'
+import PostRowCounts from './PostRowCounts.vue'
+import PostThumbnail from './PostThumbnail.vue'
+
+const { post, withinBoard } = defineProps<{
+  post: Post
+  /** The screen already names the country or board, so the row does not repeat it. */
+  withinBoard?: boolean
+  compact?: boolean
+}>()
+
+const title = computed(() => postText(post, language.value).title)
+
+const origin = computed(() => {
+  if (withinBoard && post.city) return placeName(post.city)
+  if (withinBoard && !post.countryCode) return authorName(post.author)
+  return boardName(post)
+})
+</script>
+
+<template>
+  <RouterLink class="post-row pressable" :to="postRoute(post)">
+    <div class="text">
+      <p class="detail origin">
+        <AppBadge v-if="post.status === 'hidden'" tone="warning">{{ common('hidden') }}</AppBadge>
+        <AppBadge v-if="post.isArticle" tone="neutral">{{ t('article') }}</AppBadge>
+        <AppBadge v-else-if="post.acceptedCommentId">{{ common('solved') }}</AppBadge>
+        <span v-if="post.isArticle">{{ origin }}</span>
+        <span v-else>{{ origin }} · {{ formatAge(post.createdAt) }}</span>
+      </p>
+      <p class="title clamp">
+        <slot name="title" :title>{{ title }}</slot>
+      </p>
+      <p v-if="!compact && !post.isArticle" class="excerpt clamp">{{ post.body }}</p>
+      <div class="foot">
+        <span class="hashtags clamp">
+          <slot name="hashtags">{{ post.hashtags.map((tag) => `#${tag}`).join(' ') }}</slot>
+        </span>
+        <PostRowCounts :post />
+      </div>
+    </div>
+    <PostThumbnail v-if="post.media[0]" :media="post.media[0]" />
+  </RouterLink>
+</template>
+
+<style scoped lang="scss">
+.post-row {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 14px var(--gutter);
+  background: var(--color-surface);
+  color: var(--color-text);
+}
+
+.text {
+  flex: 1;
+  min-width: 0;
+}
+
+.origin {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px 6px;
+  align-items: center;
+}
+
+.title {
+  --lines: 2;
+
+  margin-top: 3px;
+  font-weight: 600;
+  line-height: 1.4;
+  letter-spacing: -0.01em;
+}
+
+.excerpt {
+  margin-top: 1px;
+  color: var(--color-muted);
+  font-size: var(--text-secondary);
+}
+
+.foot {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  margin-top: 6px;
+  font-size: var(--text-detail);
+}
+
+.hashtags {
+  color: var(--color-accent);
+}
+</style>

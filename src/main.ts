@@ -1,0 +1,27 @@
+import '@/components/theme/index.scss'
+import { IonicVue } from '@ionic/vue'
+import { VueQueryPlugin } from '@tanstack/vue-query'
+import { createApp } from 'vue'
+import { queryClient } from '@/api/queryClient'
+import { restoreScope } from '@/api/scope'
+import { restoreSession } from '@/api/session'
+import { createAppRouter } from '@/router'
+import { restoreLanguage } from '@/utils/i18n/chosenLanguage'
+import App from './App.vue'
+
+async function start() {
+  await Promise.all([restoreSession(), restoreScope(), restoreLanguage()])
+
+  const router = createAppRouter()
+  const animated = !matchMedia('(prefers-reduced-motion: reduce)').matches
+  const app = createApp(App)
+    // One look on every platform; see LOOK.md.
+    .use(IonicVue, { mode: 'ios', animated })
+    .use(VueQueryPlugin, { queryClient })
+    .use(router)
+
+  await router.isReady()
+  app.mount('#app')
+}
+
+void start()

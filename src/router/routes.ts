@@ -1,0 +1,76 @@
+import type { RouteRecordRaw, RouteRecordSingleView } from 'vue-router'
+import { ROUTE_PATHS, type RouteName } from '@/utils/routes'
+import HomeView from '@/views/HomeView.vue'
+import TabsView from '@/views/TabsView.vue'
+import type { Access } from './guards'
+
+type View = RouteRecordSingleView['component']
+
+function screens(views: Partial<Record<RouteName, View>>, access?: Access): RouteRecordRaw[] {
+  return Object.entries(views).map(([name, component]) => ({
+    name,
+    path: ROUTE_PATHS[name as RouteName],
+    component,
+    // Ionic keeps earlier screens mounted, so they take their id as a prop, not from the live route.
+    props: name !== 'notFound',
+    meta: { access },
+  }))
+}
+
+const tabs = {
+  home: HomeView,
+  boards: () => import('@/views/BoardsView.vue'),
+  community: () => import('@/views/CommunityView.vue'),
+  benefits: () => import('@/views/BenefitsView.vue'),
+  my: () => import('@/views/MyView.vue'),
+}
+
+const forEveryone = {
+  countries: () => import('@/views/CountryPickerView.vue'),
+  search: () => import('@/views/SearchView.vue'),
+  post: () => import('@/views/PostDetailView.vue'),
+  article: () => import('@/views/ArticleView.vue'),
+  benefit: () => import('@/views/BenefitView.vue'),
+  emergency: () => import('@/views/EmergencyView.vue'),
+  legal: () => import('@/views/LegalView.vue'),
+  signIn: () => import('@/views/account/SignInView.vue'),
+  signUp: () => import('@/views/account/SignUpView.vue'),
+  forgotPassword: () => import('@/views/account/ForgotPasswordView.vue'),
+  resetPassword: () => import('@/views/account/ResetPasswordView.vue'),
+  socialReturn: () => import('@/views/account/SocialReturnView.vue'),
+  socialSignUp: () => import('@/views/account/SocialSignUpView.vue'),
+  notFound: () => import('@/views/NotFoundView.vue'),
+}
+
+const forMembers = {
+  compose: () => import('@/views/ComposerView.vue'),
+  editPost: () => import('@/views/ComposerView.vue'),
+  notifications: () => import('@/views/NotificationsView.vue'),
+  myPosts: () => import('@/views/MyPostsView.vue'),
+  myComments: () => import('@/views/MyCommentsView.vue'),
+  bookmarks: () => import('@/views/BookmarksView.vue'),
+  blockedUsers: () => import('@/views/BlockedUsersView.vue'),
+  profile: () => import('@/views/ProfileView.vue'),
+  deleteAccount: () => import('@/views/DeleteAccountView.vue'),
+}
+
+const forOperators = {
+  operator: () => import('@/views/operator/OperatorView.vue'),
+  operatorQueue: () => import('@/views/operator/QueueView.vue'),
+  operatorInquiries: () => import('@/views/operator/InquiriesView.vue'),
+  operatorMembers: () => import('@/views/operator/MembersView.vue'),
+  operatorBannedWords: () => import('@/views/operator/BannedWordsView.vue'),
+  operatorLog: () => import('@/views/operator/LogView.vue'),
+  operatorCities: () => import('@/views/operator/CitiesView.vue'),
+  operatorArticles: () => import('@/views/operator/ArticlesView.vue'),
+  operatorArticle: () => import('@/views/operator/ArticleEditorView.vue'),
+  operatorBenefits: () => import('@/views/operator/BenefitsView.vue'),
+  operatorBenefit: () => import('@/views/operator/BenefitEditorView.vue'),
+}
+
+export const routes: RouteRecordRaw[] = [
+  { path: '/', component: TabsView, redirect: ROUTE_PATHS.home, children: screens(tabs) },
+  ...screens(forEveryone),
+  ...screens(forMembers, 'member'),
+  ...screens(forOperators, 'operator'),
+]

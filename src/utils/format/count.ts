@@ -1,0 +1,10 @@
+import { language } from '../i18n'
+
+const formats = {
+  ko: new Intl.NumberFormat('ko', { notation: 'compact' }),
+  en: new Intl.NumberFormat('en', { notation: 'compact' }),
+}
+
+export function formatCount(count: number): string {
+  return formats[language.value].format(count)
+}

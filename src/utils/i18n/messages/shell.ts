@@ -1,0 +1,22 @@
+import { defineMessages } from '..'
+
+export const t = defineMessages({
+  ko: {
+    tabs: { home: '홈', boards: '게시판', community: '커뮤니티', benefits: '혜택', my: '마이' },
+    notFound: '페이지를 찾을 수 없어요',
+    notFoundHint: '주소가 바뀌었거나 잘못 입력됐어요.',
+    goHome: '홈으로 가기',
+  },
+  en: {
+    tabs: {
+      home: 'Home',
+      boards: 'Boards',
+      community: 'Community',
+      benefits: 'Benefits',
+      my: 'My',
+    },
+    notFound: 'Page not found',
+    notFoundHint: 'The address has changed or was mistyped.',
+    goHome: 'Go to Home',
+  },
+})

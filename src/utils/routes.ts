@@ -1,0 +1,62 @@
+import type { RouteLocationRaw } from 'vue-router'
+
+export const ROUTE_PATHS = {
+  home: '/home',
+  boards: '/boards',
+  community: '/community',
+  benefits: '/benefits',
+  my: '/my',
+  countries: '/countries',
+  search: '/search',
+  post: '/posts/:id',
+  article: '/articles/:id',
+  benefit: '/benefits/:id',
+  emergency: '/help',
+  legal: '/about/:page(terms|privacy|contact|credits|child-safety)',
+  signIn: '/sign-in',
+  signUp: '/sign-up',
+  forgotPassword: '/forgot-password',
+  resetPassword: '/reset-password',
+  socialReturn: '/sign-in/return',
+  socialSignUp: '/sign-up/social',
+  compose: '/compose',
+  editPost: '/posts/:id/edit',
+  notifications: '/notifications',
+  myPosts: '/my/posts',
+  myComments: '/my/comments',
+  bookmarks: '/my/bookmarks',
+  blockedUsers: '/my/blocked',
+  profile: '/my/profile',
+  deleteAccount: '/my/delete',
+  operator: '/operator',
+  operatorQueue: '/operator/queue',
+  operatorInquiries: '/operator/inquiries',
+  operatorMembers: '/operator/members',
+  operatorBannedWords: '/operator/banned-words',
+  operatorLog: '/operator/log',
+  operatorCities: '/operator/cities',
+  operatorArticles: '/operator/articles',
+  operatorArticle: '/operator/articles/:id',
+  operatorBenefits: '/operator/benefits',
+  operatorBenefit: '/operator/benefits/:id',
+  notFound: '/:unknown(.*)*',
+} as const
+
+export type RouteName = keyof typeof ROUTE_PATHS
+
+export function routeTo(
+  name: RouteName,
+  params?: Record<string, string>,
+  query?: Record<string, string | undefined>,
+): RouteLocationRaw {
+  return { name, params, query }
+}
+
+/** `next` is the path to come back to. */
+export function signInRoute(next: string): RouteLocationRaw {
+  return routeTo('signIn', {}, { next })
+}
+
+export function postRoute(post: { id: string; isArticle: boolean }): RouteLocationRaw {
+  return routeTo(post.isArticle ? 'article' : 'post', { id: post.id })
+}

@@ -1,0 +1,9 @@
+<script setup lang="ts">
+import AppPage from '@/components/base/AppPage.vue'
+
+defineProps<{ id: string }>()
+</script>
+
+<template>
+  <AppPage title="PostDetail" />
+</template>

@@ -1,0 +1,72 @@
+<script setup lang="ts">
+import { IonIcon, IonPage, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/vue'
+import {
+  chatbubbles,
+  chatbubblesOutline,
+  home,
+  homeOutline,
+  people,
+  peopleOutline,
+  person,
+  personOutline,
+  pricetag,
+  pricetagOutline,
+} from 'ionicons/icons'
+import { useRoute } from 'vue-router'
+import { t } from '@/utils/i18n/messages/shell'
+import { ROUTE_PATHS } from '@/utils/routes'
+
+const TABS = [
+  { name: 'home', icon: homeOutline, selectedIcon: home },
+  { name: 'boards', icon: chatbubblesOutline, selectedIcon: chatbubbles },
+  { name: 'community', icon: peopleOutline, selectedIcon: people },
+  { name: 'benefits', icon: pricetagOutline, selectedIcon: pricetag },
+  { name: 'my', icon: personOutline, selectedIcon: person },
+] as const
+
+const route = useRoute()
+</script>
+
+<template>
+  <IonPage>
+    <IonTabs>
+      <IonRouterOutlet />
+      <IonTabBar slot="bottom">
+        <IonTabButton
+          v-for="{ name, icon, selectedIcon } in TABS"
+          :key="name"
+          :tab="name"
+          :href="ROUTE_PATHS[name]"
+        >
+          <IonIcon :icon="route.name === name ? selectedIcon : icon" aria-hidden="true" />
+          <span>{{ t(`tabs.${name}`) }}</span>
+        </IonTabButton>
+      </IonTabBar>
+    </IonTabs>
+  </IonPage>
+</template>
+
+<style scoped lang="scss">
+ion-tab-bar {
+  height: 56px;
+}
+
+ion-tab-button {
+  // Five labels share one row, so they grow less than other text, as in the system's own bars.
+  font-size: min(0.6875rem, 3.6vw);
+  font-weight: 500;
+
+  &.tab-selected {
+    font-weight: 700;
+  }
+
+  &:active {
+    opacity: 0.6;
+  }
+}
+
+ion-icon {
+  margin: 2px 0;
+  font-size: 24px;
+}
+</style>

@@ -1,0 +1,7 @@
+<script setup lang="ts">
+import AppPage from '@/components/base/AppPage.vue'
+</script>
+
+<template>
+  <AppPage title="Articles" />
+</template>
