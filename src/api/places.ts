@@ -48,10 +48,11 @@ export function useCities(countryCode: MaybeRefOrGetter<string | null>) {
   })
 }
 
-export function useAllCities() {
+export function useAllCities(enabled: MaybeRefOrGetter<boolean>) {
   return useQuery({
     queryKey: sharedKey('cities', 'all'),
     queryFn: () => fetchCities('/cities'),
+    enabled: () => toValue(enabled),
     shallow: true,
     ...cityOptions,
   })

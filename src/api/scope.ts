@@ -1,7 +1,8 @@
 import { shallowReadonly, shallowRef } from 'vue'
 import type { CityName } from '#contract/schemas/places'
 import { preferences } from '@/utils/device/preferences'
-import { findCountry } from './places'
+import { placeName } from '@/utils/format/names'
+import { countryName, findCountry } from './places'
 
 /** All countries (no code), a country, or one of its cities. */
 export interface Place {
@@ -24,4 +25,12 @@ export async function restoreScope(): Promise<void> {
 export function setScope(place: Place): void {
   scope.value = place
   void Promise.allSettled([preferences.set(KEY, place)])
+}
+
+export function scopeName({ countryCode, city }: Place): string {
+  return city ? placeName(city) : countryName(countryCode)
+}
+
+export function scopeBoard({ countryCode, city }: Place) {
+  return { scope: countryCode ?? 'all', cityId: city?.id }
 }

@@ -1,7 +1,41 @@
 <script setup lang="ts">
+import { useBoard } from '@/api/postLists'
+import { currentScope, scopeBoard } from '@/api/scope'
 import AppPage from '@/components/base/AppPage.vue'
+import SectionTitle from '@/components/base/SectionTitle.vue'
+import HeaderActions from '@/components/navigation/HeaderActions.vue'
+import ScopeBanner from '@/components/place/ScopeBanner.vue'
+import ScopeButton from '@/components/place/ScopeButton.vue'
+import AskButton from '@/components/post/AskButton.vue'
+import PostList from '@/components/post/PostList.vue'
+import { t } from '@/utils/i18n/messages/boards'
+import { t as shell } from '@/utils/i18n/messages/shell'
+
+const latest = useBoard(() => scopeBoard(currentScope.value))
 </script>
 
 <template>
-  <AppPage title="Home" tab />
+  <AppPage :title="shell('tabs.home')" tab padded>
+    <template #title><ScopeButton /></template>
+    <template #actions><HeaderActions /></template>
+    <div class="stack home">
+      <ScopeBanner />
+      <section>
+        <SectionTitle :title="t('latest')" />
+        <PostList
+          class="card"
+          :list="latest"
+          :within-board="currentScope.countryCode !== null"
+          compact
+        />
+      </section>
+    </div>
+    <template #floating><AskButton /></template>
+  </AppPage>
 </template>
+
+<style scoped lang="scss">
+.home {
+  --gap: 12px;
+}
+</style>

@@ -45,8 +45,8 @@ const { selected = undefined } = defineProps<{ selected?: boolean; outline?: boo
 }
 
 .selected {
-  background: var(--color-text);
+  background: var(--chip-selected-background, var(--color-text));
   box-shadow: none;
-  color: var(--color-surface);
+  color: var(--chip-selected-color, var(--color-surface));
 }
 </style>

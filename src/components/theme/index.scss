@@ -56,7 +56,7 @@ body {
 }
 
 :where(a, button, input, select, summary):focus-visible {
-  outline: 2px solid var(--color-accent);
+  outline: 2px solid var(--focus-color, var(--color-accent));
   outline-offset: -2px;
 }
 

@@ -15,6 +15,7 @@
   --color-on-danger: #fff;
   --color-warning: #7d5200;
   --color-warning-soft: #fff4da;
+  --color-banner: #0b625f;
   --gradient-banner: linear-gradient(135deg, #0b7a75, #0e5873);
   --color-on-banner: #fff;
   --shadow-float: 0 4px 16px rgb(20 32 43 / 22%);

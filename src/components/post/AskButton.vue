@@ -1,0 +1,23 @@
+<script setup lang="ts">
+import { createOutline } from 'ionicons/icons'
+import { t } from '@/utils/i18n/messages/boards'
+import { routeTo } from '@/utils/routes'
+import AppButton from '../base/AppButton.vue'
+
+const LABELS = { free: 'write', inquiry: 'inquire' } as const
+
+defineProps<{ board?: keyof typeof LABELS }>()
+</script>
+
+<template>
+  <AppButton class="ask" :icon="createOutline" :to="routeTo('compose', {}, board && { board })">
+    {{ t(board ? LABELS[board] : 'ask') }}
+  </AppButton>
+</template>
+
+<style scoped lang="scss">
+a.ask {
+  border-radius: var(--radius-pill);
+  filter: drop-shadow(var(--shadow-float));
+}
+</style>

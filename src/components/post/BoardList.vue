@@ -1,0 +1,35 @@
+<script setup lang="ts">
+import { checkmarkDoneOutline } from 'ionicons/icons'
+import { computed, ref, watch } from 'vue'
+import type { PostSort } from '#contract/schemas/posts'
+import { useBoard } from '@/api/postLists'
+import { t } from '@/utils/i18n/messages/boards'
+import AppButton from '../base/AppButton.vue'
+import EmptyState from '../base/EmptyState.vue'
+import { usePageScroller } from '../base/pageContext'
+import BoardFilters from './BoardFilters.vue'
+import PostList from './PostList.vue'
+
+const { scope, cityId = undefined } = defineProps<{ scope: string; cityId?: string }>()
+
+const sort = ref<PostSort>('new')
+const unanswered = ref(false)
+const board = computed(() => ({ scope, cityId, sort: sort.value, unanswered: unanswered.value }))
+const list = useBoard(board)
+
+const scroller = usePageScroller()
+watch(board, () => scroller.value?.scrollTo({ top: 0 }))
+</script>
+
+<template>
+  <BoardFilters v-model:sort="sort" v-model:unanswered="unanswered" />
+  <PostList :key="JSON.stringify(board)" :list :within-board="scope !== 'all'">
+    <template v-if="unanswered" #empty>
+      <EmptyState :icon="checkmarkDoneOutline" :title="t('allAnswered')">
+        <AppButton variant="outline" small @click="unanswered = false">{{
+          t('showAll')
+        }}</AppButton>
+      </EmptyState>
+    </template>
+  </PostList>
+</template>
