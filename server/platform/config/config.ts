@@ -1,0 +1,27 @@
+import { z } from 'zod'
+import { CommandError } from '../errors'
+import { AlgoliaSettings } from './algolia'
+import { CoreSettings } from './core'
+import { MailSettings } from './mail'
+import { PhoneSettings } from './phone'
+import { SocialSettings } from './social'
+import { StorageSettings } from './storage'
+
+const Settings = z
+  .intersection(CoreSettings, StorageSettings)
+  .and(MailSettings)
+  .and(SocialSettings)
+  .and(PhoneSettings)
+  .and(AlgoliaSettings)
+
+export type Config = z.output<typeof Settings>
+
+export function loadConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.entries(env)
+    .map(([name, value]) => [name, value?.trim()] as const)
+    .filter(([, value]) => value)
+  const result = Settings.safeParse(Object.fromEntries(given))
+  if (result.success) return result.data
+  const faults = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`)
+  throw new CommandError(['Check these settings:', ...faults].join('\n'))
+}

@@ -1,0 +1,59 @@
+import { resolve } from 'node:path'
+import { z } from 'zod'
+import { DEFAULT_CONFIG } from '#contract/defaultConfig'
+import { WebAddress } from './settings'
+
+export const PostgresUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'must be an address that starts with postgres://')
+
+const ProxyAddresses = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal']
+
+const TrustProxy = z.union(
+  [z.stringbool().transform((isOn) => (isOn ? PRIVATE_NETWORKS : [])), ProxyAddresses],
+  'must be true, false, or the addresses of your proxies with commas between them',
+)
+
+export const CoreSettings = z
+  .object({
+    PORT: z.coerce
+      .number('must be a number from 0 to 65535')
+      .int()
+      .min(0)
+      .max(65_535)
+      .default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('./data'),
+    PUBLIC_URL: WebAddress.regex(/^https?:\/\/[^/?#]+$/i, 'must have no path').optional(),
+    DATABASE_URL: PostgresUrl.optional(),
+    TRUST_PROXY: TrustProxy.default([]),
+    RATE_LIMITS: z.stringbool('must be on or off').default(true),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    CONSULAR_NUMBER: z
+      .string()
+      .regex(/^\+?[\d -]{3,20}$/, 'must be a phone number')
+      .default(DEFAULT_CONFIG.consularNumber),
+    CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+  })
+  .transform((env) => ({
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    publicUrl: env.PUBLIC_URL ?? localUrl(env.HOST, env.PORT),
+    databaseUrl: env.DATABASE_URL,
+    trustedProxies: env.TRUST_PROXY,
+    rateLimits: env.RATE_LIMITS,
+    logLevel: env.LOG_LEVEL,
+    consularNumber: env.CONSULAR_NUMBER,
+    contactEmail: env.CONTACT_EMAIL ?? null,
+  }))
+
+export function localUrl(host: string, port: number): string {
+  if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`
+}

@@ -1,0 +1,3 @@
+import { z } from 'zod'
+
+export const MailSettings = z.object({}).transform(() => ({ mail: null as object | null }))

@@ -1,0 +1,3 @@
+import { z } from 'zod'
+
+export const PhoneSettings = z.object({}).transform(() => ({ fcm: null as object | null }))

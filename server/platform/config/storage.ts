@@ -1,0 +1,3 @@
+import { z } from 'zod'
+
+export const StorageSettings = z.object({}).transform(() => ({ s3: null }))

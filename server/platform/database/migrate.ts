@@ -1,0 +1,39 @@
+import { Migrator } from 'kysely'
+import { CommandError } from '../errors'
+import type { Db } from './database'
+import * as platform from './migrations/001-platform'
+import * as places from './migrations/002-places'
+import * as users from './migrations/003-users'
+import * as accounts from './migrations/004-accounts'
+import * as posts from './migrations/005-posts'
+import * as media from './migrations/006-media'
+import * as moderation from './migrations/007-moderation'
+import * as guides from './migrations/008-guides'
+import * as notifications from './migrations/009-notifications'
+import * as search from './migrations/010-search'
+
+/** Append only: a released migration never changes. */
+const MIGRATIONS = {
+  '001-platform': platform,
+  '002-places': places,
+  '003-users': users,
+  '004-accounts': accounts,
+  '005-posts': posts,
+  '006-media': media,
+  '007-moderation': moderation,
+  '008-guides': guides,
+  '009-notifications': notifications,
+  '010-search': search,
+}
+
+export async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new CommandError(
+      'This data was written by a newer release and has been left as it is. Run that release, ' +
+        'or restore a backup made by this one.',
+    )
+  }
+  if (error) throw error as Error
+}

@@ -1,0 +1,23 @@
+import type { AccountTables } from './tables/accounts'
+import type { GuideTables } from './tables/guides'
+import type { MediaTables } from './tables/media'
+import type { ModerationTables } from './tables/moderation'
+import type { NotificationTables } from './tables/notifications'
+import type { PlaceTables } from './tables/places'
+import type { PlatformTables } from './tables/platform'
+import type { PostTables } from './tables/posts'
+import type { SearchTables } from './tables/search'
+import type { UserTables } from './tables/users'
+
+export interface Tables
+  extends
+    PlatformTables,
+    PlaceTables,
+    UserTables,
+    AccountTables,
+    PostTables,
+    MediaTables,
+    ModerationTables,
+    GuideTables,
+    NotificationTables,
+    SearchTables {}

@@ -1,0 +1,8 @@
+export interface AccountTables {
+  identities: {
+    provider: 'email' | 'kakao' | 'google' | 'apple'
+    subject: string
+    userId: string
+    passwordHash: string | null
+  }
+}

@@ -1,0 +1,3 @@
+export interface ModerationTables {
+  bannedWords: { key: string; word: string; createdAt: string }
+}

@@ -1,0 +1,26 @@
+import type { Generated } from 'kysely'
+
+export interface IdempotencyKeysTable {
+  userId: string
+  key: string
+  fingerprint: string
+  savedId: string
+  createdAt: string
+}
+
+export interface PlatformTables {
+  settings: { name: string; value: string }
+  shippedContent: { key: string }
+  rateCounters: { key: string; uses: number; resetsAt: string }
+  idempotencyKeys: IdempotencyKeysTable
+  jobs: {
+    seq: Generated<number>
+    name: string
+    /** JSON. */
+    payload: string
+    /** Set for a recurring job, which has one row for good. */
+    uniqueKey: string | null
+    attempts: Generated<number>
+    runAt: string
+  }
+}

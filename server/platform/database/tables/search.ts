@@ -1,0 +1,1 @@
+export type SearchTables = object

@@ -1,0 +1,52 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify'
+import { SESSION_EXPIRED_HEADER } from '#contract/headers'
+import { Refusal } from '../errors'
+import type { Member } from '../viewer'
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Left out, the route is for members. */
+    access?: 'public' | 'operator'
+    /** Lets a suspended member make this write, such as signing out. */
+    allowSuspended?: boolean
+  }
+
+  interface FastifyRequest {
+    viewer: Member | null
+    /** The viewer, on a route that guests cannot reach. */
+    readonly member: Member
+  }
+}
+
+export const PUBLIC = { access: 'public' } as const
+export const OPERATOR = { access: 'operator' } as const
+export const EVEN_IF_SUSPENDED = { allowSuspended: true } as const
+
+const BEARER = /^Bearer +(\S+)$/i
+
+/** Runs before a body is read, so that a stranger cannot make the server take an upload. */
+export function guardRoutes(
+  app: FastifyInstance,
+  identify: (token: string) => Promise<Member | null>,
+) {
+  app.decorateRequest('viewer', null)
+  app.decorateRequest('member', {
+    getter(this: FastifyRequest) {
+      if (!this.viewer) throw new Refusal('sign_in_required')
+      return this.viewer
+    },
+  })
+
+  app.addHook('onRequest', async (request, reply) => {
+    const token = BEARER.exec(request.headers.authorization ?? '')?.[1]
+    if (token) request.viewer = await identify(token)
+    if (token && !request.viewer) reply.header(SESSION_EXPIRED_HEADER, 'true')
+
+    const { access, allowSuspended } = request.routeOptions.config
+    if (access === 'public') return
+    const { role, isSuspended } = request.member
+    if (access === 'operator' && role !== 'operator') throw new Refusal('refused')
+    const isWrite = request.method !== 'GET' && request.method !== 'HEAD'
+    if (isSuspended && isWrite && !allowSuspended) throw new Refusal('suspended')
+  })
+}

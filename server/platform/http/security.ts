@@ -1,0 +1,38 @@
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import type { FastifyInstance } from 'fastify'
+import { SESSION_EXPIRED_HEADER } from '#contract/headers'
+import type { Config } from '../config/config'
+
+const PHONE_APP_ORIGINS = ['capacitor://localhost', 'https://localhost']
+const ALGOLIA_HOSTS = ['https://*.algolia.net', 'https://*.algolianet.com']
+const APPLE_SCRIPT_HOST = 'https://appleid.cdn-apple.com'
+
+export async function secure(app: FastifyInstance, { publicUrl, algolia, apple }: Config) {
+  const searchHosts = algolia?.url ? [algolia.url] : ALGOLIA_HOSTS
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...(apple ? [APPLE_SCRIPT_HOST] : [])],
+        connectSrc: ["'self'", 'blob:', 'data:', ...(algolia ? searchHosts : [])],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:', 'data:'],
+        workerSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+    // The phone app shows the server's photos from an origin of its own.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // Apple's web sign-in answers through a pop-up.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
+  })
+  await app.register(cors, {
+    origin: PHONE_APP_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', SESSION_EXPIRED_HEADER],
+    maxAge: 86_400,
+  })
+}

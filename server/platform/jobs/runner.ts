@@ -1,0 +1,106 @@
+import { HOUR, instant, SECOND } from '../clock'
+import type { Platform } from '../platform'
+import { RetryLater, type JobHandler } from './job'
+import {
+  claimDueJobs,
+  deleteJob,
+  peekDueJobs,
+  rescheduleJob,
+  scheduleRecurringJob,
+  type ClaimedJob,
+} from './queries'
+
+const POLL_MS = 250
+const LEASE_MS = 15 * SECOND
+const MAX_RUNNING = 16
+/** With the backoff below, about three days. */
+const MAX_ATTEMPTS = 80
+
+export class JobRunner {
+  private readonly handlers: Map<string, JobHandler>
+  private readonly running = new Set<Promise<void>>()
+  private polling: Promise<void> | undefined
+  private timer: NodeJS.Timeout | undefined
+
+  constructor(
+    private readonly platform: Platform,
+    handlers: JobHandler[],
+  ) {
+    this.handlers = new Map(handlers.map((handler) => [handler.name, handler]))
+  }
+
+  async scheduleRecurring() {
+    for (const { name, everyMs } of this.handlers.values()) {
+      if (everyMs) await this.platform.write((trx) => scheduleRecurringJob(trx, name))
+    }
+  }
+
+  start() {
+    this.timer = setInterval(() => this.poll(), POLL_MS)
+  }
+
+  async stop() {
+    clearInterval(this.timer)
+    this.timer = undefined
+    await this.polling
+    await Promise.all(this.running)
+  }
+
+  /** Runs what is due, and what that makes due, until nothing is left. */
+  async drain() {
+    while ((await this.startDue()) > 0) await Promise.all(this.running)
+  }
+
+  private poll() {
+    if (!this.timer) return
+    this.polling ??= this.startDue()
+      .catch((err: unknown) => this.platform.log.warn({ err }, 'could not look for jobs'))
+      .then(() => (this.polling = undefined))
+  }
+
+  private async startDue(): Promise<number> {
+    const { db, write, clock, log } = this.platform
+    const limit = MAX_RUNNING - this.running.size
+    const due = { names: [...this.handlers.keys()], now: instant(clock), limit }
+    if (!(await peekDueJobs.first(db, due))) return 0
+
+    const leaseEnd = instant(clock, LEASE_MS)
+    const jobs = await write((trx) => claimDueJobs.all(trx, { ...due, leaseEnd }))
+    for (const job of jobs) {
+      const run = this.run(job)
+        .catch((err: unknown) => log.warn({ err, job: job.name }, 'could not record a job’s end'))
+        .finally(() => {
+          this.running.delete(run)
+          this.poll()
+        })
+      this.running.add(run)
+    }
+    return jobs.length
+  }
+
+  private async run(job: ClaimedJob) {
+    const { write, clock, log } = this.platform
+    const handler = this.handlers.get(job.name)
+    const runAgainIn = (delayMs: number, attempts?: number) =>
+      write((trx) => rescheduleJob(trx, job.seq, { runAt: instant(clock, delayMs), attempts }))
+    const finish = () =>
+      handler?.everyMs ? runAgainIn(handler.everyMs, 0) : write((trx) => deleteJob.run(trx, job))
+
+    const renewal = setInterval(() => void runAgainIn(LEASE_MS).catch(() => null), LEASE_MS / 3)
+    try {
+      await handler?.run(JSON.parse(job.payload))
+    } catch (err) {
+      const givesUp = job.attempts >= MAX_ATTEMPTS
+      log[givesUp ? 'error' : 'warn']({ err, job: job.name, attempt: job.attempts }, 'job failed')
+      if (!givesUp) return runAgainIn(err instanceof RetryLater ? err.delayMs : backoff(job))
+    } finally {
+      clearInterval(renewal)
+    }
+    return finish()
+  }
+}
+
+function backoff({ attempts }: ClaimedJob): number {
+  const jitter = 1 + Math.random() / 4
+  return Math.min(10 * SECOND * 2 ** (attempts - 1), HOUR) * jitter
+}

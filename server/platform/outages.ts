@@ -1,0 +1,15 @@
+const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/
+/** The last three are PostgreSQL's classes for lost connections, overload and shutdown. */
+const GONE =
+  /^(ECONN\w+|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|UND_ERR_\w+|SQLITE_(BUSY|IOERR)\w*|08...|53...|57P0.)$/
+/** The pg driver gives these no code. */
+const GONE_MESSAGE = /^(Connection terminated|timeout exceeded when trying|Client has encountered)/
+
+/** Tells a full disk or a service that has gone away, which will pass, from a fault in the code. */
+export function outageOf(error: unknown): 'storage_full' | 'unavailable' | undefined {
+  if (!(error instanceof Error)) return undefined
+  const code = 'code' in error ? String(error.code) : ''
+  if (FULL.test(code)) return 'storage_full'
+  if (GONE.test(code) || GONE_MESSAGE.test(error.message)) return 'unavailable'
+  return outageOf(error.cause)
+}

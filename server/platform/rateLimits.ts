@@ -1,0 +1,68 @@
+import { DAY, HOUR, instant, MINUTE } from './clock'
+import type { Db } from './database/database'
+import { prepared, type Params } from './database/prepared'
+import { Refusal } from './errors'
+import type { Platform } from './platform'
+
+export const RATE_LIMITS = {
+  posts: { max: 10, windowMs: 10 * MINUTE },
+  comments: { max: 60, windowMs: 10 * MINUTE },
+  uploads: { max: 60, windowMs: 30 * MINUTE },
+  reports: { max: 20, windowMs: DAY },
+  signUps: { max: 30, windowMs: HOUR },
+  passwordResets: { max: 5, windowMs: HOUR },
+  socialSignIns: { max: 120, windowMs: 10 * MINUTE },
+} as const
+
+const countUse = prepared((db, p: Params<{ key: string; now: string; resetsAt: string }>) =>
+  db
+    .insertInto('rateCounters')
+    .values({ key: p.key, uses: 1, resetsAt: p.resetsAt })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const hasLapsed = eb('rateCounters.resetsAt', '<=', p.now)
+        return {
+          uses: eb
+            .case()
+            .when(hasLapsed)
+            .then(1)
+            .else(eb('rateCounters.uses', '+', 1))
+            .end(),
+          resetsAt: eb
+            .case()
+            .when(hasLapsed)
+            .then(p.resetsAt)
+            .else(eb.ref('rateCounters.resetsAt'))
+            .end(),
+        }
+      }),
+    )
+    .returning(['uses', 'resetsAt']),
+)
+
+/**
+ * Counts in the database, so that a limit holds across processes. Called inside the action's own
+ * transaction, a refused action costs nothing.
+ */
+export async function spendRateLimit(
+  { config, clock }: Platform,
+  trx: Db,
+  action: keyof typeof RATE_LIMITS,
+  subject: string,
+): Promise<void> {
+  if (!config.rateLimits) return
+  const { max, windowMs } = RATE_LIMITS[action]
+  const { uses, resetsAt } = await countUse.one(trx, {
+    key: `${action}:${subject}`,
+    now: instant(clock),
+    resetsAt: instant(clock, windowMs),
+  })
+  if (uses > max) throw rateLimited(Date.parse(resetsAt) - clock.now().getTime())
+}
+
+export function rateLimited(waitMs: number): Refusal {
+  return new Refusal('rate_limited', {
+    retryAfterSeconds: Math.ceil(waitMs / 1000),
+    details: { minutes: Math.ceil(waitMs / MINUTE) },
+  })
+}
