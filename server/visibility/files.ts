@@ -1,0 +1,3 @@
+export function publicFileUrl(mediaId: string, variant: 'full' | 'thumb'): string {
+  return `/media/${mediaId}/${variant}`
+}
