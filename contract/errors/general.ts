@@ -11,6 +11,7 @@ export const generalErrors = {
   refused: [403, 'This action was refused.'],
   suspended: [403, 'This action was refused: your account is suspended.'],
   not_found: [404, 'This no longer exists.'],
+  city_exists: [409, 'This country already has a city of that name.'],
   already_saved: [409, 'An earlier version of this was already saved.'],
   request_too_large: [413, 'A request can be up to {maxKb} KB.'],
   unsupported_type: [415, 'This content type is not supported.'],

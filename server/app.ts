@@ -1,0 +1,89 @@
+import compress from '@fastify/compress'
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import { serializerCompiler as serializeChecked } from 'fastify-type-provider-zod'
+import { MAX_JSON_BYTES } from '#contract/limits'
+import manifest from '../package.json' with { type: 'json' }
+import { FEATURES } from './features'
+import { identify } from './features/users/sessions'
+import { guardRoutes } from './platform/http/access'
+import { sendError } from './platform/http/errorHandler'
+import { describeApi } from './platform/http/openApi'
+import type { Routes } from './platform/http/routes'
+import { secure } from './platform/http/security'
+import { serializeUnchecked, validateRequest } from './platform/http/validation'
+import { serveWebApp } from './platform/http/webApp'
+import type { Platform } from './platform/platform'
+
+interface AppOptions {
+  /** The built app. Left out, only the API and the server's own pages are served. */
+  webRoot?: string
+  /** Fails any answer that departs from the contract. */
+  checkResponses?: boolean
+}
+
+export async function buildApp(platform: Platform, options: AppOptions = {}) {
+  const { config } = platform
+  const loggerInstance: FastifyBaseLogger = platform.log
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    frameworkErrors: sendError,
+  })
+  app.setValidatorCompiler(validateRequest)
+  app.setSerializerCompiler(options.checkResponses ? serializeChecked : serializeUnchecked)
+  app.setErrorHandler(sendError)
+  acceptEmptyJson(app)
+  if (config.logLevel === 'debug') logRequests(app)
+
+  await secure(app, config)
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false })
+  await describeApi(app, manifest.version)
+  await app.register((guarded) => mountFeatures(guarded, platform))
+  await serveWebApp(app, options.webRoot)
+  return app
+}
+
+async function mountFeatures(app: FastifyInstance, platform: Platform) {
+  guardRoutes(app, (token) => identify(platform, token))
+  app.addHook('onRequest', (_, reply, done) => {
+    // Most answers depend on who asks, and any can be withdrawn. A route may say otherwise.
+    reply.header('cache-control', 'no-store')
+    done()
+  })
+  const mount = (routes: Routes, prefix: string) =>
+    app.register(
+      (scope, _, done) => {
+        routes(scope.withTypeProvider(), platform)
+        done()
+      },
+      { prefix },
+    )
+  for (const { api, pages } of FEATURES) {
+    if (api) await mount(api, '/api')
+    if (pages) await mount(pages, '')
+  }
+}
+
+/** Many clients label every request as JSON, with a body or without. */
+function acceptEmptyJson(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined)
+      else void parseJson(request, body, done)
+    },
+  )
+}
+
+/** The route's pattern rather than the address, whose query can hold a signature or a code. */
+function logRequests(app: FastifyInstance) {
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.debug({ method, route: routeOptions.url, statusCode, ms: elapsedTime }, 'request')
+    done()
+  })
+}

@@ -1,0 +1,5 @@
+import type { Command } from 'commander'
+
+export function addReindexCommand(_program: Command) {
+  return
+}

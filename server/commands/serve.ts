@@ -1,0 +1,63 @@
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import type { AddressInfo } from 'node:net'
+import { fileURLToPath } from 'node:url'
+import type { Command } from 'commander'
+import type { FastifyInstance } from 'fastify'
+import { buildApp } from '#server/app'
+import { createJobRunner } from '#server/features'
+import { SECOND } from '#server/platform/clock'
+import type { Config } from '#server/platform/config/config'
+import { localUrl } from '#server/platform/config/core'
+import { CommandError } from '#server/platform/errors'
+import type { Platform } from '#server/platform/platform'
+import { withPlatform } from './withPlatform'
+
+/** This holds in the bundle, which sits in `dist/server`, and in the source alike. */
+const WEB_ROOT = fileURLToPath(new URL('../../dist/app', import.meta.url))
+const DRAIN_LIMIT = 25 * SECOND
+
+export function addServeCommand(program: Command) {
+  program
+    .command('serve')
+    .description('serve the app and the API')
+    .action(() => withPlatform(serve))
+}
+
+async function serve(platform: Platform) {
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
+  const app = await buildApp(platform, { webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined })
+  const jobs = await createJobRunner(platform)
+  const address = await listen(app, platform.config)
+  jobs.start()
+  console.log(`Travel Community is running at ${address}`)
+  if (!(await hasOperator(platform))) {
+    console.log(
+      'There is no operator yet. Sign up, then run: npx travel-community operator grant <nickname>',
+    )
+  }
+
+  await stopSignal
+  platform.log.info('finishing the requests and jobs in hand')
+  setTimeout(() => process.exit(1), DRAIN_LIMIT).unref()
+  await Promise.all([app.close(), jobs.stop()])
+}
+
+async function listen(app: FastifyInstance, config: Config): Promise<string> {
+  const { host, port } = config
+  try {
+    await app.listen({ host, port })
+  } catch (cause) {
+    const reason = cause instanceof Error ? cause.message : String(cause)
+    throw new CommandError(`Could not listen on HOST ${host} and PORT ${port}: ${reason}`)
+  }
+  const address = localUrl(host, (app.server.address() as AddressInfo).port)
+  // With PORT=0 the default public address is only known now.
+  if (config.publicUrl === localUrl(host, 0)) config.publicUrl = address
+  return address
+}
+
+async function hasOperator({ db }: Platform): Promise<boolean> {
+  const operators = db.selectFrom('users').select('id').where('role', '=', 'operator').limit(1)
+  return !!(await operators.executeTakeFirst())
+}

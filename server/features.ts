@@ -1,0 +1,60 @@
+import { accounts } from './features/accounts/feature'
+import { appLinks } from './features/appLinks/feature'
+import { articles } from './features/articles/feature'
+import { bannedWords } from './features/bannedWords/feature'
+import { benefits } from './features/benefits/feature'
+import { blocks } from './features/blocks/feature'
+import { comments } from './features/comments/feature'
+import { deletion } from './features/deletion/feature'
+import { media } from './features/media/feature'
+import { moderation } from './features/moderation/feature'
+import { notifications } from './features/notifications/feature'
+import { operatorLog } from './features/operatorLog/feature'
+import { pages } from './features/pages/feature'
+import { places } from './features/places/feature'
+import { posts } from './features/posts/feature'
+import { push } from './features/push/feature'
+import { search } from './features/search/feature'
+import { social } from './features/social/feature'
+import { status } from './features/status/feature'
+import type { Feature } from './platform/feature'
+import { housekeeping } from './platform/housekeeping'
+import { JobRunner } from './platform/jobs/runner'
+import type { Platform } from './platform/platform'
+
+/** In the order in which they prepare: articles need places and the search index. */
+export const FEATURES: Feature[] = [
+  status,
+  housekeeping,
+  places,
+  accounts,
+  social,
+  search,
+  media,
+  posts,
+  comments,
+  articles,
+  benefits,
+  notifications,
+  push,
+  blocks,
+  bannedWords,
+  moderation,
+  operatorLog,
+  deletion,
+  pages,
+  appLinks,
+]
+
+export async function prepareFeatures(platform: Platform): Promise<void> {
+  for (const { prepare } of FEATURES) await prepare?.(platform)
+}
+
+export async function createJobRunner(platform: Platform): Promise<JobRunner> {
+  const runner = new JobRunner(
+    platform,
+    FEATURES.flatMap(({ jobs }) => jobs?.(platform) ?? []),
+  )
+  await runner.scheduleRecurring()
+  return runner
+}

@@ -1,0 +1,134 @@
+import { z } from 'zod'
+import { PAGE_SIZE } from '#contract/limits'
+import type { Comment, CommentPage, CommentQuery, OwnComment } from '#contract/schemas/comments'
+import type { Page, PageQuery } from '#contract/schemas/common'
+import type { HiddenPost, PostDetail } from '#contract/schemas/posts'
+import { getPost, isWithheld } from '#server/features/posts/reading'
+import type { Db } from '#server/platform/database/database'
+import { found } from '#server/platform/errors'
+import { decodeCursor, encodeCursor, newestFirst, Seq, toPage } from '#server/platform/paging'
+import type { Platform } from '#server/platform/platform'
+import type { Viewer } from '#server/platform/viewer'
+import { viewerValues } from '#server/visibility/viewerParams'
+import {
+  commentsByIds,
+  commentsOfPost,
+  existingPost,
+  ownComments,
+  type CommentRow,
+  type Direction,
+} from './listQueries'
+import { presentComment } from './present'
+
+const Position = z.tuple([z.enum(['later', 'earlier']), Seq])
+const CONTEXT_BEFORE = 3
+
+export async function getPostDetail(
+  platform: Platform,
+  viewer: Viewer,
+  id: string,
+): Promise<PostDetail | HiddenPost> {
+  const post = await getPost(platform, viewer, id)
+  if (isWithheld(post)) return post
+  const { db } = platform
+  const comments = await loadPage(db, viewer, id, ['later', 0], PAGE_SIZE.comments)
+  const acceptedId = post.acceptedCommentId
+  const accepted =
+    acceptedId &&
+    (comments.items.find((comment) => comment.id === acceptedId) ??
+      (await findComment(db, viewer, acceptedId)))
+  return { ...post, comments, acceptedComment: accepted || null }
+}
+
+export async function listComments(
+  { db }: Platform,
+  viewer: Viewer,
+  postId: string,
+  { cursor, around, limit }: CommentQuery,
+): Promise<CommentPage> {
+  found(await existingPost.first(db, { ...viewerValues(viewer), postId }))
+  const position = decodeCursor(Position, cursor)
+  if (position || !around) return loadPage(db, viewer, postId, position ?? ['later', 0], limit)
+
+  const target = await findCommentRow(db, viewer, around)
+  const { seq } = found(target?.postId === postId ? target : undefined)
+  const context = Math.min(CONTEXT_BEFORE, limit - 1)
+  const earlier = await commentsOfPost.all(
+    db,
+    { ...viewerValues(viewer), postId, from: seq, limit: context + 1 },
+    'earlier',
+  )
+  const lastLeftOut = earlier[context]
+  const page = await loadPage(db, viewer, postId, ['later', lastLeftOut?.seq ?? 0], limit)
+  return {
+    ...page,
+    previousCursor: lastLeftOut ? encodeCursor(['earlier', lastLeftOut.seq + 1]) : null,
+  }
+}
+
+export async function listOwnComments(
+  { db }: Platform,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<OwnComment>> {
+  const { items, nextCursor } = await newestFirst(query, (window) =>
+    ownComments.all(db, { ...viewerValues(viewer), ...window }),
+  )
+  const quoted = await loadQuoted(db, viewer, items)
+  return {
+    items: items.map((row) => ({ ...presentComment(row, quoted), postTitle: row.postTitle })),
+    nextCursor,
+  }
+}
+
+export async function findComment(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<Comment | undefined> {
+  const row = await findCommentRow(db, viewer, id)
+  return row && presentComment(row, await loadQuoted(db, viewer, [row]))
+}
+
+export function findCommentRow(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<CommentRow | undefined> {
+  return commentsByIds.first(db, { ...viewerValues(viewer), ids: [id] })
+}
+
+/** Oldest first in either direction. The cursor leads further the same way. */
+async function loadPage(
+  db: Db,
+  viewer: Viewer,
+  postId: string,
+  [direction, from]: [Direction, number],
+  limit: number,
+): Promise<CommentPage> {
+  const rows = await commentsOfPost.all(
+    db,
+    { ...viewerValues(viewer), postId, from, limit: limit + 1 },
+    direction,
+  )
+  const page = toPage(rows, limit, (last) => [direction, last.seq])
+  const quoted = await loadQuoted(db, viewer, page.items)
+  const items = page.items.map((row) => presentComment(row, quoted))
+  return direction === 'later'
+    ? { items, nextCursor: page.nextCursor, previousCursor: null }
+    : { items: items.reverse(), nextCursor: null, previousCursor: page.nextCursor }
+}
+
+/** The comments that these answer, as far as the viewer may read them. Most are on the page. */
+async function loadQuoted(
+  db: Db,
+  viewer: Viewer,
+  rows: CommentRow[],
+): Promise<Map<string, CommentRow>> {
+  const known = new Map(rows.map((row) => [row.id, row]))
+  const ids = rows.flatMap(({ replyToId }) => (replyToId && !known.has(replyToId) ? replyToId : []))
+  if (ids.length === 0) return known
+  for (const row of await commentsByIds.all(db, { ...viewerValues(viewer), ids }))
+    known.set(row.id, row)
+  return known
+}

@@ -1,0 +1,126 @@
+import type { Comment, NewComment } from '#contract/schemas/comments'
+import type { ContentStatus } from '#contract/schemas/common'
+import { refuseBannedWords } from '#server/features/bannedWords/service'
+import { notifyOfComment } from '#server/features/notifications/service'
+import { lockAnyPost, lockOwnPost, lockPost, type LockedPost } from '#server/features/posts/writing'
+import { instant } from '#server/platform/clock'
+import type { Db } from '#server/platform/database/database'
+import { found, Refusal } from '#server/platform/errors'
+import { saveOnce } from '#server/platform/idempotency'
+import type { Platform } from '#server/platform/platform'
+import { spendRateLimit } from '#server/platform/rateLimits'
+import type { Member } from '#server/platform/viewer'
+import {
+  adjustCommentCounts,
+  commentState,
+  insertComment,
+  updateAcceptedComment,
+  updateCommentStatus,
+  type CommentState,
+} from './queries'
+import { findComment, findCommentRow } from './reading'
+
+export interface LockedComment extends CommentState {
+  post: LockedPost
+}
+
+export function createComment(
+  platform: Platform,
+  author: Member,
+  { postId, body, replyToId = null }: NewComment,
+  key?: string,
+): Promise<Comment> {
+  return platform.write(async (trx) => {
+    const attempt = { userId: author.id, key, content: [postId, body, replyToId] }
+    const savedId = await saveOnce(platform, trx, attempt, async (id) => {
+      const post = await lockPost(trx, author, postId)
+      if (post.feed === 'articles') throw new Refusal('not_for_articles')
+      if (post.status === 'hidden') throw new Refusal('post_hidden')
+      const answered = replyToId ? await findVisibleOn(trx, author, post, replyToId) : null
+      if (answered === undefined) throw new Refusal('reply_target_gone', { field: 'replyToId' })
+      await refuseBannedWords(trx, { body })
+      await spendRateLimit(platform, trx, 'comments', author.id)
+
+      const comment = { id, authorId: author.id }
+      const { seq } = await insertComment.one(trx, {
+        ...comment,
+        postSeq: post.seq,
+        replyToId,
+        threadId: answered?.threadId ?? replyToId,
+        body,
+        createdAt: instant(platform.clock),
+      })
+      await countComment(trx, post, author.id, 1)
+      await notifyOfComment(platform, trx, {
+        post,
+        comment: { ...comment, seq },
+        repliedToId: answered?.authorId ?? null,
+      })
+    })
+    return found(await findComment(trx, author, savedId))
+  })
+}
+
+export function deleteOwnComment(platform: Platform, author: Member, id: string): Promise<void> {
+  return platform.write(async (trx) => {
+    const comment = await lockAnyComment(trx, id)
+    if (comment.authorId !== author.id) {
+      throw new Refusal((await findCommentRow(trx, author, id)) ? 'refused' : 'not_found')
+    }
+    if (comment.status === 'deleted') throw new Refusal('not_found')
+    await changeCommentStatus(platform, trx, comment, 'deleted')
+  })
+}
+
+export function acceptComment(
+  platform: Platform,
+  asker: Member,
+  postId: string,
+  commentId: string | null,
+): Promise<void> {
+  return platform.write(async (trx) => {
+    const post = await lockOwnPost(trx, asker, postId)
+    if (post.status === 'hidden') throw new Refusal('post_hidden')
+    if (commentId) {
+      const answer = await findVisibleOn(trx, asker, post, commentId)
+      if (!answer || answer.authorId === asker.id)
+        throw new Refusal('not_an_answer', { field: 'commentId' })
+    }
+    await updateAcceptedComment(trx, post.seq, commentId)
+  })
+}
+
+/** Comments change only under their post's lock, so the state is read again once that is held. */
+export async function lockAnyComment(trx: Db, id: string): Promise<LockedComment> {
+  const { postSeq } = found(await commentState.first(trx, { id }))
+  const post = await lockAnyPost(trx, postSeq)
+  return { ...found(await commentState.first(trx, { id })), post }
+}
+
+/** The one way in which a comment is hidden, restored or deleted. */
+export async function changeCommentStatus(
+  { clock }: Platform,
+  trx: Db,
+  comment: LockedComment,
+  status: ContentStatus,
+): Promise<void> {
+  if (comment.status === status) return
+  const { post } = comment
+  await updateCommentStatus(trx, comment.seq, {
+    status,
+    deletedAt: status === 'deleted' ? instant(clock) : null,
+  })
+  if (status === 'visible') await countComment(trx, post, comment.authorId, 1)
+  if (comment.status === 'visible') await countComment(trx, post, comment.authorId, -1)
+  if (post.acceptedCommentId === comment.id) await updateAcceptedComment(trx, post.seq, null)
+}
+
+function countComment(trx: Db, post: LockedPost, authorId: string, change: 1 | -1) {
+  const answers = authorId === post.authorId ? 0 : change
+  return adjustCommentCounts.run(trx, { postSeq: post.seq, comments: change, answers })
+}
+
+async function findVisibleOn(trx: Db, member: Member, post: LockedPost, commentId: string) {
+  const comment = await findCommentRow(trx, member, commentId)
+  return comment?.postId === post.id && comment.status === 'visible' ? comment : undefined
+}

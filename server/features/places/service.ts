@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto'
+import shippedCities from '#content/places/cities.json' with { type: 'json' }
+import { findCountry } from '#content/places/countries'
+import type { City, CityNames, NewCity } from '#contract/schemas/places'
+import { comparisonKey } from '#contract/text'
+import type { Db } from '#server/platform/database/database'
+import { found, Refusal } from '#server/platform/errors'
+import type { Platform } from '#server/platform/platform'
+import { claimUnloaded } from '#server/platform/shippedContent'
+import { insertCities, selectCities, selectCity, updateCityNames } from './queries'
+
+const AFTER_SHIPPED_CITIES = 1000
+
+export function loadShippedCities({ write }: Platform): Promise<void> {
+  return write(async (trx) => {
+    const cities = await claimUnloaded(
+      trx,
+      shippedCities,
+      (city) => `city:${city.countryCode}:${city.nameEn}`,
+    )
+    await insertCities(
+      trx,
+      cities.map(({ rank, aliases, ...names }) => ({
+        ...names,
+        id: randomUUID(),
+        aliases: JSON.stringify(aliases),
+        sortOrder: rank,
+      })),
+    )
+  })
+}
+
+export async function listCities(db: Db, countryCode?: string): Promise<City[]> {
+  return (await selectCities(db, countryCode)).map(presentCity)
+}
+
+export async function findCity(db: Db, id: string): Promise<City | undefined> {
+  const row = await selectCity(db, id)
+  return row && presentCity(row)
+}
+
+export function requireCountry(code: string | null | undefined, field = 'countryCode'): string {
+  const country = findCountry(code)
+  if (!country) throw new Refusal('unknown_place', { field })
+  return country.code
+}
+
+export async function addCity(trx: Db, input: NewCity): Promise<City> {
+  const city = { ...input, id: randomUUID(), countryCode: requireCountry(input.countryCode) }
+  await refuseTakenNames(trx, city)
+  await insertCities(trx, [{ ...city, aliases: '[]', sortOrder: AFTER_SHIPPED_CITIES }])
+  return { ...city, aliases: [] }
+}
+
+export async function renameCity(trx: Db, id: string, names: CityNames): Promise<City> {
+  const city = { ...found(await findCity(trx, id)), ...names }
+  await refuseTakenNames(trx, city)
+  await updateCityNames(trx, id, names)
+  return city
+}
+
+async function refuseTakenNames(trx: Db, city: Omit<City, 'aliases'>) {
+  const others = (await selectCities(trx, city.countryCode)).filter(({ id }) => id !== city.id)
+  for (const field of ['nameKo', 'nameEn'] as const) {
+    if (others.some((other) => comparisonKey(other[field]) === comparisonKey(city[field]))) {
+      throw new Refusal('city_exists', { field })
+    }
+  }
+}
+
+function presentCity(row: Omit<City, 'aliases'> & { aliases: string }): City {
+  return { ...row, aliases: JSON.parse(row.aliases) as string[] }
+}

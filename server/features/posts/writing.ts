@@ -1,0 +1,150 @@
+import type { ContentStatus } from '#contract/schemas/common'
+import type { NewPost, PostChanges } from '#contract/schemas/posts'
+import { truncateChars } from '#contract/text'
+import { refuseBannedWords } from '#server/features/bannedWords/service'
+import { setPostMedia } from '#server/features/media/service'
+import { findCity, requireCountry } from '#server/features/places/service'
+import { syncSearchIndex } from '#server/features/search/indexing'
+import { instant } from '#server/platform/clock'
+import type { Db } from '#server/platform/database/database'
+import { found, Refusal } from '#server/platform/errors'
+import { saveOnce } from '#server/platform/idempotency'
+import type { Platform } from '#server/platform/platform'
+import { spendRateLimit } from '#server/platform/rateLimits'
+import type { Member, Viewer } from '#server/platform/viewer'
+import { viewerValues } from '#server/visibility/viewerParams'
+import { boardTypeOf } from './present'
+import { insertPost, lockPostBySeq, lockPostSeenBy, updatePost, type LockedPost } from './queries'
+
+export type { LockedPost }
+
+const EXCERPT_CHARS = 160
+
+export function excerptOf(body: string): string {
+  return truncateChars(body, EXCERPT_CHARS)
+}
+
+/** Finds the post through the viewer and holds it until the transaction ends. */
+export async function lockPost(trx: Db, viewer: Viewer, id: string): Promise<LockedPost> {
+  return found(await lockPostSeenBy.first(trx, { ...viewerValues(viewer), id }))
+}
+
+/** The same without a viewer, for moderation and deletion. */
+export async function lockAnyPost(trx: Db, seq: number): Promise<LockedPost> {
+  return found(await lockPostBySeq.first(trx, { seq }))
+}
+
+export function createPost(
+  platform: Platform,
+  author: Member,
+  input: NewPost,
+  key?: string,
+): Promise<string> {
+  const { title, body, hashtags = [], mediaIds = [] } = input
+  return platform.write(async (trx) => {
+    const board = await resolveBoard(trx, input)
+    const attempt = { userId: author.id, key, content: [board, title, body, hashtags, mediaIds] }
+    return saveOnce(platform, trx, attempt, async (id) => {
+      await refuseBannedWords(trx, { title, body, hashtags: hashtags.join(' ') })
+      await spendRateLimit(platform, trx, 'posts', author.id)
+      const now = instant(platform.clock)
+      const seq = await insertPost(trx, {
+        ...board,
+        id,
+        authorId: author.id,
+        title,
+        body,
+        excerpt: excerptOf(body),
+        hashtags: JSON.stringify(hashtags),
+        createdAt: now,
+        updatedAt: now,
+      })
+      if (mediaIds.length > 0)
+        await attachMedia(platform, trx, { seq, authorId: author.id }, mediaIds)
+      await syncSearchIndex(platform, trx, seq)
+    })
+  })
+}
+
+export function editPost(
+  platform: Platform,
+  author: Member,
+  id: string,
+  changes: PostChanges,
+): Promise<void> {
+  const { title, body, hashtags, mediaIds } = changes
+  return platform.write(async (trx) => {
+    const post = await lockOwnPost(trx, author, id)
+    if (post.status === 'hidden') throw new Refusal('post_hidden')
+    const board = await resolveBoard(trx, {
+      boardType: changes.boardType ?? boardTypeOf(post),
+      countryCode: changes.countryCode ?? post.countryCode,
+      cityId: changes.cityId ?? post.cityId,
+    })
+    if ((board.feed === 'inquiry') !== (post.feed === 'inquiry')) {
+      throw new Refusal('inquiry_move', { field: 'boardType' })
+    }
+    await refuseBannedWords(trx, { title, body, hashtags: hashtags?.join(' ') })
+    await updatePost(trx, post.seq, {
+      ...board,
+      title,
+      body,
+      excerpt: body && excerptOf(body),
+      hashtags: hashtags && JSON.stringify(hashtags),
+      updatedAt: instant(platform.clock),
+    })
+    if (mediaIds) await attachMedia(platform, trx, { seq: post.seq, authorId: author.id }, mediaIds)
+    await syncSearchIndex(platform, trx, post.seq)
+  })
+}
+
+export function deleteOwnPost(platform: Platform, author: Member, id: string): Promise<void> {
+  return platform.write(async (trx) => {
+    await changePostStatus(platform, trx, await lockOwnPost(trx, author, id), 'deleted')
+  })
+}
+
+/** The one way in which a post is hidden, restored or deleted. */
+export async function changePostStatus(
+  platform: Platform,
+  trx: Db,
+  post: LockedPost,
+  status: ContentStatus,
+): Promise<void> {
+  if (post.status === status) return
+  const deletedAt = status === 'deleted' ? instant(platform.clock) : null
+  await updatePost(trx, post.seq, { status, deletedAt })
+  await syncSearchIndex(platform, trx, post.seq)
+}
+
+/** Articles have their own routes, which check the role and keep the operator log. */
+export async function lockOwnPost(trx: Db, author: Member, id: string): Promise<LockedPost> {
+  const post = await lockPost(trx, author, id)
+  if (post.authorId !== author.id || post.feed === 'articles') throw new Refusal('refused')
+  return post
+}
+
+async function attachMedia(
+  platform: Platform,
+  trx: Db,
+  post: { seq: number; authorId: string },
+  mediaIds: string[],
+) {
+  const coverMediaId = await setPostMedia(platform, trx, post, mediaIds)
+  await updatePost(trx, post.seq, { coverMediaId })
+}
+
+async function resolveBoard(
+  trx: Db,
+  { boardType, countryCode, cityId }: Pick<NewPost, 'boardType' | 'countryCode' | 'cityId'>,
+) {
+  if (boardType === 'free' || boardType === 'inquiry') {
+    return { feed: boardType, countryCode: null, cityId: null }
+  }
+  if (boardType === 'country') {
+    return { feed: 'places' as const, countryCode: requireCountry(countryCode), cityId: null }
+  }
+  const city = cityId ? await findCity(trx, cityId) : undefined
+  if (!city) throw new Refusal('unknown_place', { field: 'cityId' })
+  return { feed: 'places' as const, countryCode: city.countryCode, cityId: city.id }
+}
