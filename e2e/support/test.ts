@@ -1,0 +1,80 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import AxeBuilder from '@axe-core/playwright'
+import { test as base, expect } from '@playwright/test'
+import { PASSWORD, spawnServer } from '#server/testing/process'
+
+export { expect }
+
+/** Each test has the production build to itself, on an empty data folder. */
+export const test = base.extend({
+  /** Extra settings for the server. Override it as a fixture to start a stand-in first. */
+  settings: [{}, { option: true }],
+
+  server: async ({ settings }, use) => {
+    const dataDir = mkdtempSync(join(tmpdir(), 'travel-community-'))
+    const start = (extra = {}) => spawnServer({ DATA_DIR: dataDir, ...settings, ...extra })
+    const server = {
+      ...(await start()),
+      dataDir,
+      async restart(signal = 'SIGTERM') {
+        await server.stop(signal)
+        Object.assign(server, await start({ PORT: new URL(server.url).port }))
+      },
+    }
+    await use(server)
+    await server.stop()
+    rmSync(dataDir, { recursive: true, force: true })
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  page: async ({ page }, use) => {
+    const errors = []
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message))
+    await use(page)
+    expect(errors, 'uncaught errors in the app').toEqual([])
+  },
+})
+
+/** Signs in through the form, in either language, and lands on `next`. */
+export async function signIn(page, member, next = '/home') {
+  await page.goto(`/sign-in?next=${encodeURIComponent(next)}`)
+  await page.locator('input[type=email]').fill(member.email)
+  await page.locator('input[type=password]').fill(PASSWORD)
+  await page.keyboard.press('Enter')
+  await page.waitForURL((url) => url.pathname !== '/sign-in')
+}
+
+/** No axe violation on the current screen, in either theme. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme })
+    await page.evaluate(() =>
+      Promise.allSettled(
+        document
+          .getAnimations()
+          .filter((animation) => animation.effect.getComputedTiming().endTime !== Infinity)
+          .map((animation) => animation.finished),
+      ),
+    )
+    // Ionic's transitions run inside shadow roots, where a half-faded text fails the contrast rule.
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page }).analyze()
+      const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
+      expect(found, `axe in ${colorScheme} mode`).toEqual([])
+    }).toPass({ timeout: 20_000 })
+  }
+}
+
+/** Types text as a Korean keyboard does, leaving the last syllable still being composed. */
+export async function typeComposing(page, committed: string, composing: string) {
+  const devTools = await page.context().newCDPSession(page)
+  if (committed) await devTools.send('Input.insertText', { text: committed })
+  await devTools.send('Input.imeSetComposition', {
+    text: composing,
+    selectionStart: composing.length,
+    selectionEnd: composing.length,
+  })
+}

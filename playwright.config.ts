@@ -1,0 +1,25 @@
+import { availableParallelism } from 'node:os'
+import { defineConfig } from '@playwright/test'
+import { launchOptions } from './scripts/findBrowser.js'
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: Math.max(1, Math.min(4, availableParallelism() - 1)),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'Asia/Seoul',
+    // The worker would hide requests from `page.route`. Offline tests turn it on.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+})
