@@ -2,6 +2,7 @@ import '@/components/theme/index.scss'
 import { IonicVue } from '@ionic/vue'
 import { VueQueryPlugin } from '@tanstack/vue-query'
 import { createApp } from 'vue'
+import { startOfflineStore } from '@/api/offline/start'
 import { queryClient } from '@/api/queryClient'
 import { restoreScope } from '@/api/scope'
 import { restoreSession } from '@/api/session'
@@ -11,6 +12,7 @@ import App from './App.vue'
 
 async function start() {
   await Promise.all([restoreSession(), restoreScope(), restoreLanguage()])
+  startOfflineStore()
 
   const router = createAppRouter()
   const animated = !matchMedia('(prefers-reduced-motion: reduce)').matches

@@ -17,6 +17,11 @@ const http = axios.create({
   validateStatus: null,
 })
 
+interface RequestConfig extends AxiosRequestConfig {
+  /** For a write that the user did not ask for, which must not lead them to sign-in. */
+  background?: boolean
+}
+
 const signInRequired = createEventHook()
 
 /** Fires when a write is refused for want of a session. */
@@ -29,7 +34,7 @@ function refusal({ status, data }: AxiosResponse<Partial<ErrorBody> | undefined>
 }
 
 /** Gives the answer's body, or throws an `ApiError`. Only aborting throws anything else. */
-export async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+export async function request<Body>(config: RequestConfig): Promise<Body> {
   if (!isOnline.value) throw new ApiError({ code: 'offline' })
   const token = sessionToken.value
   const wipesBefore = wipeCount.value
@@ -55,7 +60,8 @@ export async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
   const needsSignIn = error?.code === 'sign_in_required'
   if (token === sessionToken.value) {
     if (needsSignIn || response.headers[SESSION_EXPIRED_HEADER]) await expireSession()
-    if (needsSignIn && config.method !== 'get') void signInRequired.trigger()
+    const isUsersWrite = config.method !== 'get' && !config.background
+    if (needsSignIn && isUsersWrite) void signInRequired.trigger()
   }
   if (error) throw error
   return response.data as Body
@@ -63,12 +69,12 @@ export async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
 
 const withQuery =
   (method: 'get' | 'delete') =>
-  <Body = void>(url: string, params?: object, config?: AxiosRequestConfig) =>
+  <Body = void>(url: string, params?: object, config?: RequestConfig) =>
     request<Body>({ ...config, method, url, params })
 
 const withBody =
   (method: 'post' | 'put' | 'patch') =>
-  <Body = void>(url: string, data: unknown = {}, config?: AxiosRequestConfig) =>
+  <Body = void>(url: string, data: unknown = {}, config?: RequestConfig) =>
     request<Body>({ ...config, method, url, data })
 
 export const api = {

@@ -33,9 +33,11 @@ export function viewerKey(...parts: unknown[]): QueryKey {
   return [viewerId, ...parts]
 }
 
+export const SHARED = 'shared'
+
 /** A key for what is the same for everyone. */
 export function sharedKey(...parts: unknown[]): QueryKey {
-  return ['shared', ...parts]
+  return [SHARED, ...parts]
 }
 
 /** Reloads the viewer's queries whose keys start with `parts`. */

@@ -1,0 +1,45 @@
+import { shallowReactive } from 'vue'
+import type { Post } from '#contract/schemas/posts'
+import { files } from '@/utils/device/files'
+import { viewerId } from '../session'
+import { folderOf } from './store'
+
+const localUrls = shallowReactive(new Map<string, string>())
+
+/** A private file's address ends in a signature that changes with every answer. */
+const photoName = (url: string) => url.replace(/\?.*/, '').replace(/\W+/g, '-')
+
+export const photoFolder = (owner: string) => `${folderOf(owner)}/photos`
+
+// The extension only has to say "image" to the web view, which reads the type from the bytes.
+export const photoPath = (postId: string, url: string) =>
+  `${photoFolder(viewerId.value)}/${postId}${photoName(url)}.jpg`
+
+/** Photos, thumbnails and video posters. Videos are too large to keep. */
+export function photoUrls({ media }: Pick<Post, 'media'>): string[] {
+  return media
+    .flatMap(({ kind, url, thumbUrl }) => (kind === 'image' ? [thumbUrl, url] : [thumbUrl]))
+    .filter((url) => url !== null)
+}
+
+export const savedPhotoUrl = (url: string) => localUrls.get(photoName(url))
+
+/** From now on `mediaUrl` gives this post's saved photos instead of the server's. */
+export async function showSavedPhotos(post: Post): Promise<void> {
+  const unopened = photoUrls(post).filter((url) => !savedPhotoUrl(url))
+  await Promise.all(
+    unopened.map(async (url) => {
+      const localUrl = await files.displayUrl(photoPath(post.id, url))
+      if (localUrl) localUrls.set(photoName(url), localUrl)
+    }),
+  )
+}
+
+/** Stops showing the saved photos whose files `isGone` picks by name, or all of them. */
+export function releasePhotos(isGone: (photoName: string) => boolean = () => true): void {
+  for (const [name, localUrl] of localUrls) {
+    if (!isGone(name)) continue
+    URL.revokeObjectURL(localUrl)
+    localUrls.delete(name)
+  }
+}
