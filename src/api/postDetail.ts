@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/vue-query'
+import { computed, onScopeDispose, shallowRef } from 'vue'
+import type { HiddenPost, Post, PostDetail } from '#contract/schemas/posts'
+import { api } from './client'
+import { hasCode } from './errors'
+import { findCachedPost, patchPost, postKey } from './postCache'
+import { queryClient } from './queryClient'
+
+export type PostAnswer = PostDetail | HiddenPost
+
+/** Of a hidden post, only its author and operators are sent the content. */
+export function isReadable(answer: PostAnswer | undefined): answer is PostDetail {
+  return answer !== undefined && 'title' in answer
+}
+
+/** Brings the post's row in every list up to date with it. */
+export function updateRows(post: PostDetail): void {
+  const { likeCount, commentCount, acceptedCommentId, liked, bookmarked, status } = post
+  patchPost(post.id, { likeCount, commentCount, acceptedCommentId, liked, bookmarked, status })
+}
+
+async function fetchPost(id: string, signal: AbortSignal) {
+  const answer = await api.get<PostAnswer>(`/posts/${id}`, undefined, { signal })
+  if (isReadable(answer)) updateRows(answer)
+  return answer
+}
+
+/** A post or article for its own screen. Until it arrives, `post` is its row from any list. */
+export function usePost(id: string) {
+  const query = useQuery({
+    queryKey: postKey(id),
+    queryFn: ({ signal }) => fetchPost(id, signal),
+    staleTime: 0,
+    meta: { offline: true },
+  })
+
+  const row = shallowRef(findCachedPost(id))
+  onScopeDispose(
+    queryClient.getQueryCache().subscribe(() => {
+      if (!query.data.value) row.value = findCachedPost(id)
+    }),
+  )
+
+  // An address with a mangled id is refused as bad input; to the reader that is no post either.
+  const isGone = computed(() => hasCode(query.error.value, 'not_found', 'invalid_input'))
+  const isWithheld = computed(() => !isGone.value && !!query.data.value && !detail.value)
+  const detail = computed(() =>
+    !isGone.value && isReadable(query.data.value) ? query.data.value : undefined,
+  )
+  const post = computed<Post | undefined>(() =>
+    isGone.value || isWithheld.value ? undefined : (detail.value ?? row.value),
+  )
+
+  return { query, post, detail, isGone, isWithheld }
+}

@@ -1,0 +1,19 @@
+<script setup lang="ts">
+import { informationCircleOutline } from 'ionicons/icons'
+import { NOTICES } from '#content/notices'
+import { language } from '@/utils/i18n'
+import AppNotice from '../base/AppNotice.vue'
+</script>
+
+<template>
+  <AppNotice role="note" :icon="informationCircleOutline">
+    <p class="detail">{{ NOTICES[language].experience }}</p>
+    <p class="detail">{{ NOTICES[language].emergency }}</p>
+  </AppNotice>
+</template>
+
+<style scoped lang="scss">
+p + p {
+  margin-top: 4px;
+}
+</style>
