@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { MAX_UNREAD_COUNT } from '../notifications'
 import { Id, Instant } from './common'
 import { Author } from './users'
 
@@ -26,7 +27,7 @@ export const Notification = z.object({
 })
 export type Notification = z.infer<typeof Notification>
 
-export const UnreadCount = z.object({ count: z.int() })
+export const UnreadCount = z.object({ count: z.int().max(MAX_UNREAD_COUNT) })
 export type UnreadCount = z.infer<typeof UnreadCount>
 
 export const PushToken = z.object({

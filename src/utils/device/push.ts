@@ -17,14 +17,14 @@ const loadPlugin = () => import('@capacitor/push-notifications')
 export async function checkPushPermission(): Promise<PushPermission> {
   const { PushNotifications } = await loadPlugin()
   const { receive } = await PushNotifications.checkPermissions()
-  return receive === 'prompt-with-rationale' ? 'prompt' : receive
+  // Android's word for a first refusal.
+  return receive === 'prompt-with-rationale' ? 'denied' : receive
 }
 
 /** Shows the system's dialog, unless the user has already answered it for good. */
-export async function requestPushPermission(): Promise<PushPermission> {
+export async function requestPushPermission(): Promise<void> {
   const { PushNotifications } = await loadPlugin()
-  const { receive } = await PushNotifications.requestPermissions()
-  return receive === 'granted' ? 'granted' : 'denied'
+  await PushNotifications.requestPermissions()
 }
 
 /** The token arrives through `onToken`. Android lists the channel's name in its settings. */
