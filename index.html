@@ -13,6 +13,7 @@
     <meta name="theme-color" content="#182129" media="(prefers-color-scheme: dark)" />
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <script type="module" src="/src/main.ts"></script>
   </head>
   <body>

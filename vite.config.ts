@@ -1,30 +1,16 @@
-import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import vue from '@vitejs/plugin-vue'
-import { defineConfig, type Plugin } from 'vite'
-import countries from './content/places/countries.json' with { type: 'json' }
+import { defineConfig } from 'vite'
+import { headStart } from './scripts/vite/headStart.ts'
+import { installableApp } from './scripts/vite/installableApp.ts'
+import { pictures } from './scripts/vite/pictures.ts'
 
-const fromRoot = (path: string) => fileURLToPath(new URL(path, import.meta.url))
 const DEV_SERVER = 'http://127.0.0.1:3000'
 
-/** Flags keep their plain names, so the app needs no table of 244 hashed URLs. */
-function flags(): Plugin {
-  return {
-    name: 'flags',
-    generateBundle() {
-      for (const { code } of countries) {
-        const name = `${code.toLowerCase()}.svg`
-        const source = readFileSync(fromRoot(`node_modules/flag-icons/flags/1x1/${name}`))
-        this.emitFile({ type: 'asset', fileName: `flags/${name}`, source })
-      }
-    },
-  }
-}
-
 export default defineConfig({
-  plugins: [vue(), flags()],
+  plugins: [vue(), pictures(), headStart(), installableApp()],
   cacheDir: '.cache/vite',
-  resolve: { alias: { '@': fromRoot('src') } },
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   define: {
     __VUE_I18N_FULL_INSTALL__: false,
     __VUE_I18N_LEGACY_API__: false,
@@ -34,7 +20,10 @@ export default defineConfig({
   build: {
     outDir: 'dist/app',
     reportCompressedSize: false,
+    // What counts is the first visit as a whole, and a browser test holds that.
+    chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      output: { entryFileNames: 'assets/app-[hash].js' },
       treeshake: {
         // Ionic ships whole unless its components are known to be free of side effects.
         moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components/, sideEffects: false }],

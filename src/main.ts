@@ -7,6 +7,8 @@ import { queryClient } from '@/api/queryClient'
 import { restoreScope } from '@/api/scope'
 import { restoreSession } from '@/api/session'
 import { createAppRouter } from '@/router'
+import { manageScreenCode } from '@/router/screenCode'
+import { startDeviceIntegration } from '@/router/startDeviceIntegration'
 import { restoreLanguage } from '@/utils/i18n/chosenLanguage'
 import App from './App.vue'
 
@@ -24,6 +26,8 @@ async function start() {
 
   await router.isReady()
   app.mount('#app')
+  manageScreenCode(router)
+  await startDeviceIntegration(router)
 }
 
 void start()

@@ -13,6 +13,14 @@ export interface Board {
   unanswered?: boolean
 }
 
+/** Home's first request may have been started by `startFirstRequest`. */
+function takeFirstBoardPage() {
+  const page = window.firstBoardPage as Promise<Page<Post> | undefined> | undefined
+  // Settled for good, so that a script that runs late cannot answer for some other board.
+  window.firstBoardPage = Promise.resolve()
+  return page
+}
+
 export function useBoard(board: MaybeRefOrGetter<Board>) {
   // Defaults are left out, so that Home and Boards share one list when they show the same posts.
   function query() {
@@ -27,7 +35,10 @@ export function useBoard(board: MaybeRefOrGetter<Board>) {
 
   return usePagedQuery({
     key: () => postListKey('board', query()),
-    fetchPage: (cursor) => api.get<Page<Post>>('/posts', { ...query(), cursor }),
+    async fetchPage(cursor) {
+      const params = { ...query(), cursor }
+      return (await takeFirstBoardPage()) ?? api.get<Page<Post>>('/posts', params)
+    },
     offline: true,
   })
 }

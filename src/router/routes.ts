@@ -17,6 +17,8 @@ function screens(views: Partial<Record<RouteName, View>>, access?: Access): Rout
   }))
 }
 
+export const loadPostScreen = () => import('@/views/PostDetailView.vue')
+
 const tabs = {
   home: HomeView,
   boards: () => import('@/views/BoardsView.vue'),
@@ -28,7 +30,7 @@ const tabs = {
 const forEveryone = {
   countries: () => import('@/views/CountryPickerView.vue'),
   search: () => import('@/views/SearchView.vue'),
-  post: () => import('@/views/PostDetailView.vue'),
+  post: loadPostScreen,
   article: () => import('@/views/ArticleView.vue'),
   benefit: () => import('@/views/BenefitView.vue'),
   emergency: () => import('@/views/EmergencyView.vue'),

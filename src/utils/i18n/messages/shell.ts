@@ -6,6 +6,8 @@ export const t = defineMessages({
     notFound: '페이지를 찾을 수 없어요',
     notFoundHint: '주소가 바뀌었거나 잘못 입력됐어요.',
     goHome: '홈으로 가기',
+    newVersion: '새 버전이 준비됐어요.',
+    reload: '새로고침',
   },
   en: {
     tabs: {
@@ -18,5 +20,7 @@ export const t = defineMessages({
     notFound: 'Page not found',
     notFoundHint: 'The address has changed or was mistyped.',
     goHome: 'Go to Home',
+    newVersion: 'A new version is ready.',
+    reload: 'Reload',
   },
 })

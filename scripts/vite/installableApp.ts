@@ -1,0 +1,58 @@
+import { VitePWA } from 'vite-plugin-pwa'
+import countries from '../../content/places/countries.json' with { type: 'json' }
+import { flagFile, ICON_SIZES, iconFile } from './pictures.ts'
+
+/** What the server answers itself. The app's page must never stand in for these. */
+const SERVER_PATHS = [
+  /^\/(api|media|p|b|\.well-known)\//,
+  /^\/(emergency|terms|privacy|contact|credits|child-safety|delete-account)\/?(\?|$)/,
+]
+
+const LARGE_SCRIPT_BYTES = 300_000
+const LARGE_FLAG_BYTES = 10_000
+
+/** The photo and video codecs and the camera dialog serve only uploads, which need a connection. */
+function isWorthPrecaching({ url, size }: { url: string; size: number }) {
+  if (url.startsWith('flags/')) return size < LARGE_FLAG_BYTES
+  if (url.startsWith('assets/app-')) return true
+  return size < LARGE_SCRIPT_BYTES && !url.startsWith('assets/pwa-')
+}
+
+export function installableApp() {
+  const popularFlags = countries
+    .filter((country) => country.featuredRank)
+    .map(({ code }) => flagFile(code))
+  return VitePWA({
+    injectRegister: false,
+    includeManifestIcons: false,
+    manifest: {
+      name: '여행 커뮤니티',
+      short_name: '여행 커뮤니티',
+      description: '나라와 도시별로 묻고 답하는 여행 커뮤니티',
+      lang: 'ko',
+      display: 'standalone',
+      theme_color: '#ffffff',
+      background_color: '#f3f5f7',
+      icons: ICON_SIZES.flatMap((size) =>
+        ['any', 'maskable'].map((purpose) => ({
+          src: iconFile(size),
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose,
+        })),
+      ),
+    },
+    workbox: {
+      globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,css}', ...popularFlags],
+      maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+      manifestTransforms: [(entries) => ({ manifest: entries.filter(isWorthPrecaching) })],
+      navigateFallbackDenylist: SERVER_PATHS,
+      runtimeCaching: [
+        { urlPattern: /\/flags\//, handler: 'CacheFirst', options: { cacheName: 'flags' } },
+      ],
+      inlineWorkboxRuntime: true,
+      skipWaiting: true,
+      clientsClaim: true,
+    },
+  })
+}
