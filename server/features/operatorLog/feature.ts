@@ -1,3 +1,4 @@
 import type { Feature } from '#server/platform/feature'
+import { operatorLogRoutes } from './routes'
 
-export const operatorLog: Feature = {}
+export const operatorLog: Feature = { api: operatorLogRoutes }

@@ -1,3 +1,39 @@
+import type { Generated } from 'kysely'
+import type { ReportReason } from '#contract/moderation'
+import type { OperatorAction } from '#contract/schemas/operatorLog'
+
+export interface ReportsTable {
+  seq: Generated<number>
+  reporterId: string
+  /** The id of the post or the comment. */
+  targetId: string
+  postSeq: number
+  commentSeq: number | null
+  reason: ReportReason
+  createdAt: string
+  /** A resolved report no longer counts. It stays, so that its reporter cannot make it again. */
+  resolvedAt: string | null
+  /** The text as it was. A comment has no title; `hashtags` is a JSON array. */
+  title: string | null
+  hashtags: string
+  body: string
+}
+
+/** Refers to members and their content without copying either, so that erasing them is enough. */
+export interface OperatorLogTable {
+  seq: Generated<number>
+  id: string
+  action: OperatorAction
+  operatorId: string | null
+  memberId: string | null
+  postSeq: number | null
+  commentSeq: number | null
+  label: string | null
+  createdAt: string
+}
+
 export interface ModerationTables {
-  bannedWords: { key: string; word: string; createdAt: string }
+  reports: ReportsTable
+  operatorLog: OperatorLogTable
+  bannedWords: { seq: Generated<number>; id: string; key: string; word: string; createdAt: string }
 }

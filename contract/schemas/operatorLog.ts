@@ -1,0 +1,42 @@
+import { z } from 'zod'
+import { Id, Instant } from './common'
+import { Author } from './users'
+
+export const OperatorAction = z.enum([
+  'post_restored',
+  'post_deleted',
+  'comment_restored',
+  'comment_deleted',
+  'reports_dismissed',
+  'inquiry_answered',
+  'member_suspended',
+  'member_reinstated',
+  'content_removed',
+  'operator_granted',
+  'operator_revoked',
+  'word_banned',
+  'word_unbanned',
+  'city_added',
+  'city_renamed',
+  'article_created',
+  'article_edited',
+  'article_deleted',
+  'benefit_created',
+  'benefit_edited',
+  'benefit_deleted',
+])
+export type OperatorAction = z.infer<typeof OperatorAction>
+
+export const LogEntry = z.object({
+  id: Id,
+  action: OperatorAction,
+  operator: Author.nullable().describe('Null for the server’s command line'),
+  member: Author.nullable().describe('Whose account or content it was'),
+  subject: z
+    .string()
+    .nullable()
+    .describe('A title, the start of a comment, a word or a name; null once the text is purged'),
+  postId: Id.nullable().describe('Set while the post can be opened'),
+  createdAt: Instant,
+})
+export type LogEntry = z.infer<typeof LogEntry>
