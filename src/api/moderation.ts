@@ -1,0 +1,32 @@
+import type { ReportReason } from '#contract/moderation'
+import type { TargetType, Verdict } from '#contract/schemas/moderation'
+import { api } from './client'
+import { invalidatePostLists, removePosts } from './postCache'
+import { invalidate } from './queryClient'
+
+export interface ModerationTarget {
+  targetType: TargetType
+  id: string
+  postId: string
+}
+
+const pathOf = ({ targetType, id }: ModerationTarget) => `/${targetType}s/${id}`
+
+function reloadThread(postId: string) {
+  void invalidate('post', postId)
+  void invalidate('comments', postId)
+}
+
+export async function sendReport(target: ModerationTarget, reason: ReportReason): Promise<void> {
+  await api.post(`${pathOf(target)}/report`, { reason })
+  // This may have been the report that hides it.
+  reloadThread(target.postId)
+}
+
+export async function sendVerdict(target: ModerationTarget, status: Verdict): Promise<void> {
+  await api.patch(`${pathOf(target)}/status`, { status })
+  if (status === 'deleted') removePosts((post) => post.id === target.id)
+  reloadThread(target.postId)
+  void invalidatePostLists()
+  await invalidate('operator')
+}
