@@ -1,4 +1,6 @@
 import type { Language } from './languages'
+import type { LengthRange } from './limits'
+import { checkText, type Problem } from './text'
 
 /** A topic picks an article's icon. */
 export const ARTICLE_TOPICS = [
@@ -46,4 +48,9 @@ interface MaybeArticle {
 export function postText({ title, body, article }: MaybeArticle, language: Language) {
   const english = language === 'en' ? article : undefined
   return { title: english?.titleEn ?? title, body: english?.bodyEn ?? body }
+}
+
+/** The English title and body may be left blank. */
+export function checkOptionalText(text: string, range: LengthRange): Problem | undefined {
+  return text ? checkText(text, range) : undefined
 }

@@ -1,4 +1,4 @@
-import { Marked, type TokenizerExtension } from 'marked'
+import { Marked, type Token, type TokenizerExtension } from 'marked'
 
 const ALLOWED_LINK = /^(https:\/\/|tel:)/i
 const BOLD = /^\*\*(?![\s*])([^*\n]*[^\s*\\])\*\*/
@@ -42,4 +42,15 @@ const marked = new Marked({
 /** Markdown as safe HTML: raw HTML stays text, links are https or tel, and nothing is loaded. */
 export function renderMarkdown(source: string): string {
   return marked.parse(source, { async: false })
+}
+
+/** The words of the first paragraph, for a link's preview. */
+export function markdownSummary(source: string): string {
+  const paragraph = marked.lexer(source).find(({ type }) => type === 'paragraph')
+  return paragraph ? wordsOf(paragraph) : ''
+}
+
+function wordsOf(token: Token): string {
+  if ('tokens' in token && token.tokens) return token.tokens.map(wordsOf).join('')
+  return 'text' in token ? String(token.text) : ' '
 }

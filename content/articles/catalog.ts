@@ -1,6 +1,9 @@
 /** The day on which the facts in the articles and the emergency numbers were compiled. */
 export const COMPILED_ON = '2027-01-05'
 
+/** The `updatedAt` of a shipped article that no operator has edited. */
+export const SHIPPED_AT = `${COMPILED_ON}T00:00:00.000Z`
+
 /**
  * The shipped articles without their bodies, light enough for Home's first load.
  * An id is the article's key in every database and on every phone: never change one.

@@ -11,7 +11,3 @@ export const LEGAL_UPDATED_ON = '2027-01-05'
 export const LEGAL_PAGES = { terms, privacy, 'child-safety': childSafety, contact, credits }
 
 export type LegalPageName = keyof typeof LEGAL_PAGES
-
-export function isLegalPage(name: string): name is LegalPageName {
-  return Object.hasOwn(LEGAL_PAGES, name)
-}

@@ -1,3 +1,4 @@
 import type { Feature } from '#server/platform/feature'
+import { benefitRoutes } from './routes'
 
-export const benefits: Feature = {}
+export const benefits: Feature = { api: benefitRoutes }

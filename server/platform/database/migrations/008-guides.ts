@@ -1,4 +1,4 @@
-import { belongsTo, required, type Schema } from '../columns'
+import { belongsTo, required, sequence, type Schema } from '../columns'
 
 export async function up({ schema }: Schema) {
   await schema
@@ -9,4 +9,19 @@ export async function up({ schema }: Schema) {
     .addColumn('pinned', 'integer', required)
     .addColumn('topic', 'text', required)
     .execute()
+
+  await schema
+    .createTable('benefits')
+    .addColumn('seq', 'integer', sequence)
+    .addColumn('id', 'text', (column) => column.notNull().unique())
+    .addColumn('countryCode', 'text', required)
+    .addColumn('partnerName', 'text', required)
+    .addColumn('category', 'text', required)
+    .addColumn('description', 'text', required)
+    .addColumn('url', 'text', required)
+    .addColumn('validFrom', 'text', required)
+    .addColumn('validTo', 'text', required)
+    .addColumn('active', 'integer', required)
+    .execute()
+  await schema.createIndex('benefits_ending').on('benefits').column('validTo').execute()
 }

@@ -1,0 +1,25 @@
+import { z } from 'zod'
+import { checkOptionalText } from '../articles'
+import { TEXT_LIMITS, type LengthRange } from '../limits'
+import { ArticleDetails } from './articles'
+import { CountryCode, line, paragraphs, rule } from './common'
+import { Hashtags } from './posts'
+
+/** Blank or left out, it is stored as null. */
+const optional = (text: typeof line, range: LengthRange) =>
+  text({ ...range, min: 0 })
+    .superRefine(rule((value) => checkOptionalText(value, range)))
+    .nullish()
+    .transform((value) => value || null)
+
+export const NewArticle = z.object({
+  countryCode: CountryCode,
+  title: line(TEXT_LIMITS.title),
+  body: paragraphs(TEXT_LIMITS.articleBody),
+  titleEn: optional(line, TEXT_LIMITS.title),
+  bodyEn: optional(paragraphs, TEXT_LIMITS.articleBody),
+  hashtags: Hashtags.default([]),
+  topic: ArticleDetails.shape.topic.default('general'),
+  pinned: z.boolean().default(true),
+})
+export type NewArticle = z.infer<typeof NewArticle>

@@ -1,0 +1,118 @@
+import { SHIPPED_AT } from '#content/articles/catalog'
+import { SHIPPED_ARTICLES } from '#content/articles/shipped'
+import type { ArticleHeadline } from '#contract/schemas/articles'
+import type { CountryQuery } from '#contract/schemas/countryQuery'
+import type { NewArticle } from '#contract/schemas/newArticle'
+import { logAction } from '#server/features/operatorLog/service'
+import { requireCountry } from '#server/features/places/service'
+import { insertPost, updatePost } from '#server/features/posts/queries'
+import { presentPage } from '#server/features/posts/reading'
+import { changePostStatus, excerptOf, lockPost } from '#server/features/posts/writing'
+import { syncSearchIndex } from '#server/features/search/indexing'
+import { instant } from '#server/platform/clock'
+import { flag } from '#server/platform/database/columns'
+import type { Db } from '#server/platform/database/database'
+import { found } from '#server/platform/errors'
+import { saveOnce } from '#server/platform/idempotency'
+import { newestFirst } from '#server/platform/paging'
+import type { Platform } from '#server/platform/platform'
+import { claimUnloaded } from '#server/platform/shippedContent'
+import type { Member, Viewer } from '#server/platform/viewer'
+import { headlineRows, saveDetails, selectArticleRows } from './queries'
+
+export function loadShippedArticles(platform: Platform): Promise<void> {
+  return platform.write(async (trx) => {
+    const unloaded = await claimUnloaded(trx, SHIPPED_ARTICLES, ({ id }) => `article:${id}`)
+    // Lists run newest first, so the first to show is the last to load.
+    for (const { id, ...article } of unloaded.reverse()) {
+      const origin = { id, authorId: null, createdAt: SHIPPED_AT }
+      await insertArticle(platform, trx, origin, { ...article, pinned: true })
+    }
+  })
+}
+
+export async function listArticles(platform: Platform, viewer: Viewer, query: CountryQuery) {
+  const countryCode = query.country && requireCountry(query.country, 'country')
+  const page = await newestFirst(query, (window) =>
+    selectArticleRows(platform.db, viewer, countryCode, window),
+  )
+  return presentPage(platform, page)
+}
+
+export async function listHeadlines(db: Db): Promise<ArticleHeadline[]> {
+  const rows = await headlineRows.all(db, {})
+  return rows.map((row) => ({ ...row, pinned: row.pinned === 1 }))
+}
+
+export function createArticle(
+  platform: Platform,
+  { id: operatorId }: Member,
+  article: NewArticle,
+  key?: string,
+): Promise<string> {
+  return platform.write((trx) =>
+    saveOnce(platform, trx, { userId: operatorId, key, content: article }, async (id) => {
+      const origin = { id, authorId: operatorId, createdAt: instant(platform.clock) }
+      const postSeq = await insertArticle(platform, trx, origin, article)
+      await logAction(platform, trx, { action: 'article_created', operatorId, postSeq })
+    }),
+  )
+}
+
+export function editArticle(platform: Platform, operator: Member, id: string, article: NewArticle) {
+  return platform.write(async (trx) => {
+    const { seq } = await lockArticle(trx, operator, id)
+    await updatePost(trx, seq, { ...postColumns(article), updatedAt: instant(platform.clock) })
+    await saveAndIndex(platform, trx, seq, article)
+    await logAction(platform, trx, {
+      action: 'article_edited',
+      operatorId: operator.id,
+      postSeq: seq,
+    })
+  })
+}
+
+export function deleteArticle(platform: Platform, operator: Member, id: string): Promise<void> {
+  return platform.write(async (trx) => {
+    const post = await lockArticle(trx, operator, id)
+    await changePostStatus(platform, trx, post, 'deleted')
+    await logAction(platform, trx, {
+      action: 'article_deleted',
+      operatorId: operator.id,
+      postSeq: post.seq,
+    })
+  })
+}
+
+async function lockArticle(trx: Db, operator: Member, id: string) {
+  const post = await lockPost(trx, operator, id)
+  return found(post.feed === 'articles' ? post : undefined)
+}
+
+async function insertArticle(
+  platform: Platform,
+  trx: Db,
+  origin: { id: string; authorId: string | null; createdAt: string },
+  article: NewArticle,
+) {
+  const post = { ...origin, ...postColumns(article), updatedAt: origin.createdAt }
+  const seq = await insertPost(trx, { ...post, feed: 'articles' })
+  await saveAndIndex(platform, trx, seq, article)
+  return seq
+}
+
+function postColumns({ countryCode, title, body, hashtags }: NewArticle) {
+  return {
+    countryCode: requireCountry(countryCode),
+    title,
+    body,
+    excerpt: excerptOf(body),
+    hashtags: JSON.stringify(hashtags),
+  }
+}
+
+async function saveAndIndex(platform: Platform, trx: Db, postSeq: number, article: NewArticle) {
+  const { titleEn, bodyEn, topic, pinned } = article
+  await saveDetails(trx, { postSeq, titleEn, bodyEn, topic, pinned: flag(pinned) })
+  await syncSearchIndex(platform, trx, postSeq)
+}

@@ -1,0 +1,35 @@
+import { deleteAccount } from '#content/legal/deleteAccount'
+import { LEGAL_PAGES, LEGAL_UPDATED_ON } from '#content/legal/pages'
+import { markdownSummary, renderMarkdown } from '#contract/markdown'
+import { html, Html } from './html'
+import { renderPage } from './layout'
+import { formatDay, type Reader } from './reader'
+
+const PAGES = { ...LEGAL_PAGES, 'delete-account': deleteAccount }
+
+type PageName = keyof typeof PAGES
+
+export const LEGAL_PAGE_NAMES = Object.keys(PAGES) as PageName[]
+
+export function legalPage(reader: Reader, name: PageName): string {
+  const { title, body } = PAGES[name][reader.language]
+  return renderPage(
+    reader,
+    { title, path: `/${name}`, summary: markdownSummary(body) },
+    html`<article class="card">
+      <h1>${title}</h1>
+      <p class="detail">${reader.t.updatedOn} ${formatDay(reader, LEGAL_UPDATED_ON)}</p>
+      ${new Html(renderMarkdown(body))} ${name !== 'credits' && nextSteps(reader, name)}
+    </article>`,
+  )
+}
+
+function nextSteps({ t, config: { contactEmail } }: Reader, name: PageName): Html {
+  const first =
+    name === 'delete-account'
+      ? html`<a class="button" href="/my/delete">${t.deleteAccount}</a>`
+      : html`<a class="button quiet" href="/compose?board=inquiry">${t.inquiryBoard}</a>`
+  const mail =
+    contactEmail && html`<a class="button quiet" href="mailto:${contactEmail}">${contactEmail}</a>`
+  return html`${first}${mail}`
+}

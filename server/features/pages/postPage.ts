@@ -1,0 +1,110 @@
+import { postText } from '#contract/articles'
+import { markdownSummary, renderMarkdown } from '#contract/markdown'
+import type { Comment } from '#contract/schemas/comments'
+import type { Media } from '#contract/schemas/media'
+import type { PostDetail } from '#contract/schemas/posts'
+import type { Author } from '#contract/schemas/users'
+import { renderWithinBudget } from './budget'
+import { html, Html } from './html'
+import { appLinks, notices, renderPage } from './layout'
+import { countryName, formatDay, placeName, type Reader } from './reader'
+
+/** Answers give way to the size budget first, and only then the end of the text. */
+export function postPage(reader: Reader, post: PostDetail): string {
+  const { title, body } = postText(post, reader.language)
+  const [cover] = post.media
+  const preview = {
+    title,
+    path: `/p/${post.id}`,
+    summary: post.isArticle ? markdownSummary(body) : body,
+    image: cover?.kind === 'image' ? cover.url : cover?.thumbUrl,
+  }
+  const others = post.comments.items.filter(({ id }) => id !== post.acceptedCommentId)
+  const comments = post.acceptedComment ? [post.acceptedComment, ...others] : others
+
+  const render = (text: string, shown: Comment[]) =>
+    renderPage(
+      reader,
+      preview,
+      html`${question(reader, post, text)} ${!post.isArticle && answers(reader, post, shown)}
+      ${notices(reader)}`,
+    )
+  const start = (length: number) => body.slice(0, length).replace(/\p{Surrogate}$/u, '')
+
+  return (
+    renderWithinBudget(comments.length, (count) => render(body, comments.slice(0, count))) ??
+    renderWithinBudget(body.length, (length) => render(start(length), [])) ??
+    render('', [])
+  )
+}
+
+const appPath = (post: PostDetail) => `/${post.isArticle ? 'articles' : 'posts'}/${post.id}`
+
+function question(reader: Reader, post: PostDetail, text: string): Html {
+  const { t } = reader
+  const { title, body } = postText(post, reader.language)
+  const badge = post.isArticle ? t.guide : post.acceptedCommentId && t.solved
+  const byline = [
+    post.author && authorName(reader, post.author),
+    formatDay(reader, post.isArticle ? post.updatedAt : post.createdAt),
+    post.likeCount > 0 && t.likes(post.likeCount),
+  ]
+  return html`<article class="card">
+    <div class="detail">
+      ${badge && html`<span class="badge">${badge}</span>`} ${boardName(reader, post)}
+    </div>
+    <h1>${title}</h1>
+    <p class="detail">${byline.filter(Boolean).join(' · ')}</p>
+    ${post.isArticle ? new Html(renderMarkdown(text)) : memberText(text)}
+    ${text !== body && html`<p>… <a href="${appPath(post)}">${t.readOn}</a></p>`}
+    ${post.media.map((media, index) => picture(media, t.photo(index + 1)))}
+    <p class="tags">${post.hashtags.map((tag) => `#${tag}`).join(' ')}</p>
+    ${appLinks(reader, appPath(post))}
+  </article>`
+}
+
+function answers(reader: Reader, post: PostDetail, shown: Comment[]): Html {
+  const { t } = reader
+  const leftOut = post.commentCount - shown.length
+  return html`<section class="card">
+    <h2>${t.answers(post.commentCount)}</h2>
+    ${post.commentCount === 0 && html`<p class="detail">${t.noAnswers}</p>`}
+    ${shown.map((comment) => answer(reader, comment, comment.id === post.acceptedCommentId))}
+    ${leftOut > 0 && html`<a class="button" href="${appPath(post)}">${t.moreAnswers(leftOut)}</a>`}
+  </section>`
+}
+
+function answer(reader: Reader, comment: Comment, isAccepted: boolean): Html {
+  const { t } = reader
+  const { author, replyTo, createdAt, body } = comment
+  return html`<div class="answer${isAccepted && ' accepted'}">
+    <p class="detail">
+      ${isAccepted && html`<span class="badge">✓ ${t.accepted}</span>`}
+      <b>${authorName(reader, author)}</b> · ${formatDay(reader, createdAt)}
+      ${replyTo && `· ${t.replyTo(authorName(reader, replyTo.author))}`}
+    </p>
+    ${memberText(body)}
+  </div>`
+}
+
+function memberText(text: string): Html {
+  return html`<p class="text">${text}</p>`
+}
+
+function picture({ kind, url, thumbUrl, width, height }: Media, description: string): Html {
+  const source = html`src="${url}" width="${width}" height="${height}"`
+  if (kind === 'image') return html`<img ${source} alt="${description}" loading="lazy" />`
+  const poster = thumbUrl && html`poster="${thumbUrl}"`
+  return html`<video ${source} ${poster} preload="none" controls playsinline></video>`
+}
+
+function authorName({ t }: Reader, { nickname, isDeleted, isOperator }: Author): string {
+  if (isDeleted) return t.deletedUser
+  return isOperator ? `${nickname} (${t.operator})` : nickname
+}
+
+function boardName(reader: Reader, { countryCode, city }: PostDetail): string {
+  if (!countryCode) return reader.t.freeBoard
+  const country = countryName(reader, countryCode)
+  return city ? `${country} · ${placeName(reader, city)}` : country
+}

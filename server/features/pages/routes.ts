@@ -1,0 +1,64 @@
+import type { FastifyRequest } from 'fastify'
+import { IdParams } from '#contract/schemas/common'
+import { listHeadlines } from '#server/features/articles/service'
+import { getBenefit } from '#server/features/benefits/service'
+import { getPostDetail } from '#server/features/comments/reading'
+import { isWithheld } from '#server/features/posts/reading'
+import { Refusal } from '#server/platform/errors'
+import { PUBLIC } from '#server/platform/http/access'
+import type { Routes } from '#server/platform/http/routes'
+import { benefitPage } from './benefitPage'
+import { emergencyPage } from './emergencyPage'
+import { CONTENT_SECURITY_POLICY, messagePage } from './layout'
+import { LEGAL_PAGE_NAMES, legalPage } from './legalPage'
+import { postPage } from './postPage'
+import { createReader } from './reader'
+
+const GUEST = null
+const BY_ID = { config: PUBLIC, schema: { params: IdParams } }
+
+export const pageRoutes: Routes = (router, platform) => {
+  const readerOf = ({ query, headers }: FastifyRequest) =>
+    createReader(platform.config, (query as { lang?: unknown }).lang, headers['accept-language'])
+
+  router.addHook('onRequest', (_, reply, done) => {
+    reply
+      .type('text/html; charset=utf-8')
+      .header('content-security-policy', CONTENT_SECURITY_POLICY)
+    done()
+  })
+
+  router.setErrorHandler((error, request, reply) => {
+    if (!(error instanceof Refusal && error.code === 'not_found')) throw error
+    const reader = readerOf(request)
+    return reply
+      .code(404)
+      .type('text/html; charset=utf-8')
+      .send(messagePage(reader, reader.t.missing, reader.t.missingHint))
+  })
+
+  router.get('/p/:id', BY_ID, async (request) => {
+    const reader = readerOf(request)
+    const post = await getPostDetail(platform, GUEST, request.params.id)
+    if (isWithheld(post)) return messagePage(reader, reader.t.hidden, reader.t.hiddenHint)
+    return postPage(reader, post)
+  })
+
+  router.get('/b/:id', BY_ID, async (request) => {
+    const benefit = await getBenefit(platform.db, request.params.id)
+    return benefitPage(readerOf(request), benefit, platform.clock.now())
+  })
+
+  router.get('/emergency', { config: PUBLIC }, async (request) => {
+    // The numbers matter more than the guides beside them, so they outlast the database.
+    const headlines = await listHeadlines(platform.db).catch((error: unknown) => {
+      request.log.error({ err: error }, 'emergency page served without its guides')
+      return []
+    })
+    return emergencyPage(readerOf(request), headlines)
+  })
+
+  for (const name of LEGAL_PAGE_NAMES) {
+    router.get(`/${name}`, { config: PUBLIC }, (request) => legalPage(readerOf(request), name))
+  }
+}
