@@ -25,5 +25,7 @@ export async function describeApi(app: FastifyInstance, version: string) {
       return jsonSchemaTransform({ ...document, schema })
     },
   })
-  app.get('/api/openapi.json', { config: PUBLIC }, () => app.swagger())
+  app.get('/api/openapi.json', { config: PUBLIC, schema: { summary: 'This document' } }, () =>
+    app.swagger(),
+  )
 }

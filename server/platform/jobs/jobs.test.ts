@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest'
+import { startServer } from '#server/testing/server'
+import { HOUR, MINUTE, SECOND } from '../clock'
+import { defineJob, recurringJob, RetryLater } from './job'
+import { JobRunner } from './runner'
+
+const greet = defineJob<{ name: string }>('greet')
+
+async function startWith(handle) {
+  const { platform, clock } = await startServer()
+  const calls = []
+  const handler = greet.handle(async ({ name }) => handle(calls.push(name)))
+  const newRunner = () => new JobRunner(platform, [handler])
+  const enqueue = (name) => platform.write((trx) => greet.enqueue(trx, { name }))
+  async function callsAfter(ms) {
+    clock.advance(ms)
+    await newRunner().drain()
+    return calls.length
+  }
+  return { platform, calls, newRunner, enqueue, callsAfter }
+}
+
+test('a job exists only if its cause was saved, and a failed write spoils no other', async () => {
+  const { platform, calls, enqueue, callsAfter } = await startWith(() => null)
+  const failing = platform.write(async (trx) => {
+    await greet.enqueue(trx, { name: 'Joon' })
+    throw new Error('refused')
+  })
+  const outcomes = await Promise.allSettled([failing, enqueue('Mina')])
+  await callsAfter(0)
+
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled'])
+  expect(calls).toEqual(['Mina'])
+})
+
+test('two runners share the jobs and run each once', async () => {
+  const { calls, enqueue, newRunner } = await startWith(() => null)
+  const names = Array.from({ length: 60 }, (_, n) => `member ${n}`)
+  await Promise.all(names.map(enqueue))
+  await Promise.all([newRunner().drain(), newRunner().drain()])
+
+  expect(calls.toSorted()).toEqual(names.toSorted())
+})
+
+test('a failing job backs off from ten seconds until it succeeds', async () => {
+  const { enqueue, callsAfter } = await startWith(
+    (call) => call < 3 && Promise.reject(new Error('away')),
+  )
+  await enqueue('Mina')
+
+  expect(await callsAfter(0)).toBe(1)
+  expect(await callsAfter(9 * SECOND)).toBe(1)
+  expect(await callsAfter(4 * SECOND)).toBe(2)
+  expect(await callsAfter(19 * SECOND)).toBe(2)
+  expect(await callsAfter(7 * SECOND)).toBe(3)
+  expect(await callsAfter(HOUR)).toBe(3)
+})
+
+test('a job waits as long as its handler asks', async () => {
+  const { enqueue, callsAfter } = await startWith(
+    (call) => call === 1 && Promise.reject(new RetryLater(5 * MINUTE)),
+  )
+  await enqueue('Mina')
+
+  expect(await callsAfter(0)).toBe(1)
+  expect(await callsAfter(4 * MINUTE)).toBe(1)
+  expect(await callsAfter(MINUTE)).toBe(2)
+})
+
+test('a recurring job runs once per interval, however many processes schedule it', async () => {
+  const { platform, clock } = await startServer()
+  let runs = 0
+  const runners = [1, 2].map(
+    () => new JobRunner(platform, [recurringJob('sweep', HOUR, async () => void runs++)]),
+  )
+  for (const runner of runners) await runner.scheduleRecurring()
+  for (const wait of [0, MINUTE, HOUR]) {
+    clock.advance(wait)
+    await Promise.all(runners.map((runner) => runner.drain()))
+  }
+
+  expect(runs).toBe(2)
+})
