@@ -1,3 +1,20 @@
+import { MINUTE } from '#server/platform/clock'
 import type { Feature } from '#server/platform/feature'
+import { recurringJob } from '#server/platform/jobs/job'
+import { mailResetLink, resetMailJob } from './passwordReset'
+import { accountRoutes } from './routes'
+import { forgetOldAttempts } from './slowDown'
+import { forgetExpiredTickets } from './tickets'
 
-export const accounts: Feature = {}
+export const accounts: Feature = {
+  api: accountRoutes,
+  jobs: (platform) => [
+    resetMailJob.handle(({ userId }) => mailResetLink(platform, userId)),
+    recurringJob('forget expired tickets and old sign-in attempts', 10 * MINUTE, () =>
+      platform.write(async (trx) => {
+        await forgetExpiredTickets(platform, trx)
+        await forgetOldAttempts(platform, trx)
+      }),
+    ),
+  ],
+}

@@ -1,7 +1,89 @@
+import { createPrivateKey } from 'node:crypto'
 import { z } from 'zod'
+import { APP_ID } from '#contract/nativeApp'
+import { allOrNone, WebAddress } from './settings'
 
-export const SocialSettings = z.object({}).transform(() => ({
-  kakao: null as object | null,
-  google: null as object | null,
-  apple: null as object | null,
-}))
+const optional = z.string().optional()
+
+const KakaoSettings = z
+  .object({
+    KAKAO_CLIENT_ID: optional,
+    KAKAO_CLIENT_SECRET: optional,
+    KAKAO_ADMIN_KEY: optional,
+    KAKAO_ISSUER: WebAddress.default('https://kauth.kakao.com'),
+    KAKAO_API_URL: WebAddress.default('https://kapi.kakao.com'),
+  })
+  .superRefine(allOrNone('KAKAO_CLIENT_ID', 'KAKAO_CLIENT_SECRET', 'KAKAO_ADMIN_KEY'))
+  .transform((env) => ({
+    kakao: whenComplete({
+      clientId: env.KAKAO_CLIENT_ID,
+      clientSecret: env.KAKAO_CLIENT_SECRET,
+      adminKey: env.KAKAO_ADMIN_KEY,
+      issuer: env.KAKAO_ISSUER,
+      apiUrl: env.KAKAO_API_URL,
+    }),
+  }))
+
+const GoogleSettings = z
+  .object({
+    GOOGLE_CLIENT_ID: optional,
+    GOOGLE_CLIENT_SECRET: optional,
+    GOOGLE_ISSUER: WebAddress.default('https://accounts.google.com'),
+  })
+  .superRefine(allOrNone('GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'))
+  .transform((env) => ({
+    google: whenComplete({
+      clientId: env.GOOGLE_CLIENT_ID,
+      clientSecret: env.GOOGLE_CLIENT_SECRET,
+      issuer: env.GOOGLE_ISSUER,
+    }),
+  }))
+
+/** Many hosts keep a setting on one line, so `\n` may stand for a line break. */
+const PrivateKey = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'))
+  } catch {
+    context.addIssue('must be the text of the .p8 key file')
+    return z.NEVER
+  }
+})
+
+const AppleSettings = z
+  .object({
+    APPLE_TEAM_ID: optional,
+    APPLE_KEY_ID: optional,
+    APPLE_PRIVATE_KEY: PrivateKey.optional(),
+    APPLE_SERVICES_ID: optional,
+    APPLE_BUNDLE_ID: z.string().default(APP_ID),
+    APPLE_ISSUER: WebAddress.default('https://appleid.apple.com'),
+  })
+  .transform((env, context) => {
+    // The team id alone is no mistake: links that open the app need it too.
+    const { APPLE_KEY_ID, APPLE_PRIVATE_KEY, APPLE_SERVICES_ID } = env
+    if (APPLE_KEY_ID ?? APPLE_PRIVATE_KEY ?? APPLE_SERVICES_ID) {
+      allOrNone(
+        'APPLE_KEY_ID',
+        'APPLE_PRIVATE_KEY',
+        'APPLE_SERVICES_ID',
+        'APPLE_TEAM_ID',
+      )(env, context)
+    }
+    return {
+      apple: whenComplete({
+        teamId: env.APPLE_TEAM_ID,
+        keyId: APPLE_KEY_ID,
+        privateKey: APPLE_PRIVATE_KEY,
+        servicesId: APPLE_SERVICES_ID,
+        bundleId: env.APPLE_BUNDLE_ID,
+        issuer: env.APPLE_ISSUER,
+      }),
+    }
+  })
+
+export const SocialSettings = z.intersection(KakaoSettings, GoogleSettings).and(AppleSettings)
+
+function whenComplete<Values extends object>(values: Values) {
+  if (Object.values(values).includes(undefined)) return null
+  return values as { [Name in keyof Values]: NonNullable<Values[Name]> }
+}

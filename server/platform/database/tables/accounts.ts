@@ -1,8 +1,21 @@
+import type { SignInMethod } from '#contract/schemas/accounts'
+
+export interface IdentitiesTable {
+  provider: SignInMethod
+  /** The e-mail address, or the provider's id for the person. */
+  subject: string
+  userId: string
+  passwordHash: string | null
+  /** JSON: what Apple needs in order to revoke access when the account is deleted. */
+  providerGrant: string | null
+}
+
 export interface AccountTables {
-  identities: {
-    provider: 'email' | 'kakao' | 'google' | 'apple'
-    subject: string
-    userId: string
-    passwordHash: string | null
-  }
+  identities: IdentitiesTable
+  /** Keyed hashes of the identities of accounts that were deleted while suspended. */
+  barredIdentities: { hash: string }
+  /** Passwords tried for an address since the last right one. */
+  signInAttempts: { emailHash: string; attempts: number; lastAt: string }
+  /** Single-use secrets, such as reset links. The id is a hash of the secret and its purpose. */
+  tickets: { id: string; userId: string | null; payload: string; expiresAt: string }
 }

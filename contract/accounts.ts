@@ -1,0 +1,71 @@
+import dayjs from 'dayjs'
+import { serviceDate } from './calendar'
+import { MIN_AGE, TEXT_LIMITS } from './limits'
+import { checkText, comparisonKey, type Problem } from './text'
+
+export const MAX_EMAIL_LENGTH = 254
+const EARLIEST_BIRTH_YEAR = 1900
+
+const ATOM = "[a-z\\d!#$%&'*+/=?^_`{|}~-]+"
+const EMAIL = new RegExp(`^${ATOM}(\\.${ATOM})*@([a-z\\d-]+\\.)+[a-z\\d-]{2,}$`)
+
+/** Matched without spaces, digits or punctuation, so that "운 영 자" and "_admin1" count too. */
+const OFFICIAL_NAMES = [
+  /운영(자|진|팀)|관리자|(탈퇴|삭제)(한|된)?(사용자|회원|유저|계정)|deleted(user|account)/,
+  /^(the|official|site|app)?(operators?|moderators?|admins?|administrators?)(team)?$/,
+  /^(travelcommunity|트래블커뮤니티|여행커뮤니티)/,
+]
+const OFFICIAL_WORD = /(?<![a-z])(operator|moderator|admin|administrator)(?![a-z])/
+
+/** Also folds the full-width letters that some Korean and Japanese keyboards type. */
+export function cleanEmail(raw: string): string {
+  return comparisonKey(raw)
+}
+
+export function checkEmail(email: string): Problem | undefined {
+  if (!email) return { code: 'required' }
+  const isAddress = email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email)
+  return isAddress ? undefined : { code: 'invalid_email' }
+}
+
+/** Spaces count, but 한글 must match however a keyboard composes it. */
+export function cleanPassword(raw: string): string {
+  return raw.normalize('NFC')
+}
+
+export function checkPassword(password: string): Problem | undefined {
+  return checkText(password, TEXT_LIMITS.password)
+}
+
+export function checkNickname(nickname: string): Problem | undefined {
+  const problem = checkText(nickname, TEXT_LIMITS.nickname)
+  if (problem) return problem
+  // Control and direction marks would garble the text around the name.
+  if (/[\p{Cc}\p{Bidi_Control}]/u.test(nickname)) return { code: 'invalid_characters' }
+  const key = comparisonKey(nickname)
+  const letters = key.replace(/\P{L}/gu, '')
+  const isOfficial = OFFICIAL_WORD.test(key) || OFFICIAL_NAMES.some((name) => name.test(letters))
+  return isOfficial ? { code: 'nickname_reserved' } : undefined
+}
+
+/** Reads "1995", "１９９５" and "1995년". Anything else is NaN, which `checkBirthYear` refuses. */
+export function parseBirthYear(typed: string): number {
+  return Number(/^(\d{4}) ?(년생?)?$/.exec(comparisonKey(typed))?.[1])
+}
+
+export function checkBirthYear(birthYear: number, now: Date): Problem | undefined {
+  const thisYear = dayjs(serviceDate(now)).year()
+  const isYear = Number.isInteger(birthYear) && birthYear >= EARLIEST_BIRTH_YEAR
+  if (!isYear || birthYear > thisYear) return { code: 'invalid_birth_year' }
+  return thisYear - birthYear < MIN_AGE
+    ? { code: 'too_young', details: { age: MIN_AGE } }
+    : undefined
+}
+
+export function checkAgeConfirmed(isConfirmed: boolean): Problem | undefined {
+  return isConfirmed ? undefined : { code: 'age_unconfirmed', details: { age: MIN_AGE } }
+}
+
+export function checkTermsAgreed(isAgreed: boolean): Problem | undefined {
+  return isAgreed ? undefined : { code: 'terms_not_agreed' }
+}

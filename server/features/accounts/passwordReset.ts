@@ -1,0 +1,67 @@
+import type { PasswordReset, Session } from '#contract/schemas/accounts'
+import { endAllSessions } from '#server/features/users/sessions'
+import { HOUR } from '#server/platform/clock'
+import { Refusal } from '#server/platform/errors'
+import { defineJob } from '#server/platform/jobs/job'
+import { sendMail } from '#server/platform/mail'
+import type { Platform } from '#server/platform/platform'
+import { spendRateLimit } from '#server/platform/rateLimits'
+import { emailIdentity, hashPassword } from './passwords'
+import { openSession } from './profile'
+import { findIdentity, profileOf, updateIdentity } from './queries'
+import { identityHash } from './registration'
+import { RESET_MAIL } from './resetMail'
+import { forgetAttempts } from './slowDown'
+import { defineTicket, revokeTickets } from './tickets'
+
+const resetTicket = defineTicket<{ userId: string }>('password reset', HOUR)
+
+export const resetMailJob = defineJob<{ userId: string }>('mail a password-reset link')
+
+/** Answers alike whether or not the address has an account. */
+export function requestReset(platform: Platform, email: string): Promise<void> {
+  if (!platform.config.mail) throw new Refusal('mail_off')
+  const identity = emailIdentity(email)
+  return platform.write(async (trx) => {
+    await spendRateLimit(platform, trx, 'passwordResets', identityHash(platform, identity))
+    const account = await findIdentity(trx, identity)
+    if (account) await resetMailJob.enqueue(trx, { userId: account.userId })
+  })
+}
+
+/** The link is made here, so that no job holds one and a late retry still sends a fresh one. */
+export async function mailResetLink(platform: Platform, userId: string): Promise<void> {
+  const { mail } = platform.config
+  const user = await profileOf.first(platform.db, { id: userId })
+  if (!mail || !user?.subject) return
+  const link = await createResetLink(platform, user.subject)
+  if (link) await sendMail(mail, { to: user.subject, ...RESET_MAIL[user.language](link) })
+}
+
+/** Gives nothing when no account signs in with this address. */
+export function createResetLink(platform: Platform, email: string) {
+  return platform.write(async (trx) => {
+    const userId = (await findIdentity(trx, emailIdentity(email)))?.userId
+    if (!userId) return undefined
+    const token = await resetTicket.issue(platform, trx, { userId }, userId)
+    return `${platform.config.publicUrl}/reset-password?token=${token}`
+  })
+}
+
+/** Ends every sign-in and every other link, then signs this device in. */
+export async function resetPassword(
+  platform: Platform,
+  { token, password }: PasswordReset,
+): Promise<Session> {
+  const passwordHash = await hashPassword(password)
+  return platform.write(async (trx) => {
+    const ticket = await resetTicket.redeem(platform, trx, token)
+    if (!ticket) throw new Refusal('reset_link_invalid')
+    await updateIdentity(trx, ticket.userId, { passwordHash })
+    await revokeTickets(trx, ticket.userId)
+    await endAllSessions(trx, ticket.userId)
+    const session = await openSession(platform, trx, ticket.userId)
+    if (session.user.email) await forgetAttempts(platform, trx, session.user.email)
+    return session
+  })
+}

@@ -1,0 +1,48 @@
+import { hash, verify } from '@node-rs/argon2'
+import type { Session, SignIn, SignUp } from '#contract/schemas/accounts'
+import { Refusal } from '#server/platform/errors'
+import type { Platform } from '#server/platform/platform'
+import { spendRateLimit } from '#server/platform/rateLimits'
+import { openSession } from './profile'
+import { findIdentity, lockIdentity, type Identity } from './queries'
+import { register, requireAge } from './registration'
+import { countAttempt, forgetAttempts } from './slowDown'
+
+/** Argon2id at OWASP's recommended cost. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password, { memoryCost: 19_456, timeCost: 2, parallelism: 1 })
+}
+
+export async function signUp(platform: Platform, input: SignUp, address: string): Promise<Session> {
+  requireAge(platform, input.birthYear)
+  // Spent apart from the sign-up, so that asking which addresses are taken costs as much.
+  await platform.write((trx) => spendRateLimit(platform, trx, 'signUps', address))
+  const passwordHash = await hashPassword(input.password)
+  return platform.write((trx) =>
+    register(platform, trx, { ...emailIdentity(input.email), passwordHash }, input),
+  )
+}
+
+export async function signIn(platform: Platform, { email, password }: SignIn): Promise<Session> {
+  await countAttempt(platform, email)
+  const passwordHash = (await findIdentity(platform.db, emailIdentity(email)))?.passwordHash
+  if (!(await matches(passwordHash, password))) throw new Refusal('wrong_credentials')
+  return platform.write(async (trx) => {
+    // The password may have been reset, or the account deleted, while it was being checked.
+    const identity = await lockIdentity(trx, emailIdentity(email))
+    if (!identity || identity.passwordHash !== passwordHash) throw new Refusal('wrong_credentials')
+    await forgetAttempts(platform, trx, email)
+    return openSession(platform, trx, identity.userId)
+  })
+}
+
+export function emailIdentity(email: string): Identity {
+  return { provider: 'email', subject: email }
+}
+
+/** Takes as long for an unknown address as for a wrong password. */
+async function matches(passwordHash: string | null | undefined, password: string) {
+  if (passwordHash) return verify(passwordHash, password)
+  await hashPassword(password)
+  return false
+}

@@ -1,0 +1,75 @@
+import type { ProfileChanges, Session, User } from '#contract/schemas/accounts'
+import type { Role } from '#contract/schemas/users'
+import { comparisonKey } from '#contract/text'
+import { refuseBannedWords } from '#server/features/bannedWords/service'
+import { startSession } from '#server/features/users/sessions'
+import { flag } from '#server/platform/database/columns'
+import type { Db } from '#server/platform/database/database'
+import { found, Refusal } from '#server/platform/errors'
+import type { Platform } from '#server/platform/platform'
+import type { Member } from '#server/platform/viewer'
+import { publicFileUrl } from '#server/visibility/files'
+import { findByNickname, lockUser, profileOf, updateUser } from './queries'
+
+/** PostgreSQL's code and SQLite's. */
+const UNIQUE_VIOLATIONS: unknown[] = ['23505', 'SQLITE_CONSTRAINT_UNIQUE']
+
+export async function getUser(db: Db, id: string): Promise<User> {
+  const row = found(await profileOf.first(db, { id }))
+  return {
+    id,
+    nickname: row.nickname,
+    role: row.role,
+    signInMethod: row.provider ?? 'email',
+    email: row.provider === 'email' ? row.subject : null,
+    avatarUrl: row.avatarMediaId && publicFileUrl(row.avatarMediaId, 'thumb'),
+    birthYear: found(row.birthYear),
+    notifyComments: !!row.notifyComments,
+    language: row.language,
+    suspended: row.suspendedAt !== null,
+    createdAt: row.createdAt,
+  }
+}
+
+export async function openSession(platform: Platform, trx: Db, userId: string): Promise<Session> {
+  return { token: await startSession(platform, trx, userId), user: await getUser(trx, userId) }
+}
+
+export function changeProfile(
+  platform: Platform,
+  { id, isSuspended }: Member,
+  { nickname, avatarMediaId, notifyComments, language }: ProfileChanges,
+): Promise<User> {
+  // A suspension stops what other people would see, and leaves private settings alone.
+  if (isSuspended && (nickname ?? avatarMediaId)) throw new Refusal('suspended')
+  return platform.write(async (trx) => {
+    const user = found(await lockUser(trx, id))
+    if (nickname !== undefined && nickname !== user.nickname) await claimNickname(trx, id, nickname)
+    await updateUser(trx, id, {
+      notifyComments: flag(notifyComments ?? !!user.notifyComments),
+      language,
+    })
+    return getUser(trx, id)
+  })
+}
+
+/** The unique index decides, so that of two people who ask at once only one gets the name. */
+export async function claimNickname(trx: Db, userId: string, nickname: string): Promise<void> {
+  await refuseBannedWords(trx, { nickname })
+  try {
+    await updateUser(trx, userId, { nickname, nicknameKey: comparisonKey(nickname) })
+  } catch (error) {
+    const isTaken =
+      error instanceof Error && 'code' in error && UNIQUE_VIOLATIONS.includes(error.code)
+    throw isTaken ? new Refusal('nickname_taken', { field: 'nickname' }) : error
+  }
+}
+
+/** Gives the nickname as it is spelled, or nothing when no member has it. */
+export function changeRole({ write }: Platform, nickname: string, role: Role) {
+  return write(async (trx) => {
+    const user = await findByNickname(trx, comparisonKey(nickname))
+    if (user) await updateUser(trx, user.id, { role })
+    return user?.nickname
+  })
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto'
+import { checkBirthYear } from '#contract/accounts'
+import type { Registration, Session } from '#contract/schemas/accounts'
+import { instant } from '#server/platform/clock'
+import type { Db } from '#server/platform/database/database'
+import { Refusal } from '#server/platform/errors'
+import type { Platform } from '#server/platform/platform'
+import { keyedHash } from '#server/platform/secrets'
+import { claimNickname, openSession } from './profile'
+import { insertIdentity, insertUser, isBarred, type Identity } from './queries'
+
+export interface NewIdentity extends Identity {
+  passwordHash?: string
+  providerGrant?: string
+}
+
+/** Recognises an identity again without keeping it. */
+export function identityHash({ signingKey }: Platform, { provider, subject }: Identity): string {
+  return keyedHash(signingKey, `identity at ${provider}`, subject)
+}
+
+export function requireAge({ clock }: Platform, birthYear: number): void {
+  const problem = checkBirthYear(birthYear, clock.now())
+  if (problem) throw new Refusal(problem.code, { field: 'birthYear', details: problem.details })
+}
+
+/** The one way in which an account comes to exist. */
+export async function register(
+  platform: Platform,
+  trx: Db,
+  identity: NewIdentity,
+  { nickname, birthYear, language }: Registration,
+): Promise<Session> {
+  requireAge(platform, birthYear)
+  const field = identity.provider === 'email' ? 'email' : undefined
+  const userId = randomUUID()
+  const createdAt = instant(platform.clock)
+  await insertUser(trx, { id: userId, nickname, birthYear, language, createdAt })
+  if (!(await insertIdentity(trx, { ...identity, userId }))) {
+    throw new Refusal(field ? 'email_taken' : 'sign_in_expired', { field })
+  }
+  // Checked after the insert, which waits for a deletion of this identity that is under way.
+  if (await isBarred(trx, identityHash(platform, identity))) {
+    throw new Refusal('sign_up_barred', { field })
+  }
+  await claimNickname(trx, userId, nickname)
+  return openSession(platform, trx, userId)
+}
