@@ -1,0 +1,37 @@
+import type { PasswordReset, Session, SignIn, SignUp } from '#contract/schemas/accounts'
+import { language } from '@/utils/i18n'
+import { api } from './client'
+import { saveLanguage } from './me'
+import { endSession, startSession } from './session'
+
+/** Past this the device signs out by itself, so that a weak signal cannot keep someone in. */
+const SIGN_OUT_TIMEOUT_MS = 3000
+
+export async function enter(session: Session): Promise<void> {
+  await startSession(session)
+  void saveLanguage()
+}
+
+export async function signIn(credentials: SignIn): Promise<void> {
+  await enter(await api.post<Session>('/auth/signin', credentials))
+}
+
+export async function signUp(form: SignUp): Promise<void> {
+  await enter(await api.post<Session>('/auth/signup', { ...form, language: language.value }))
+}
+
+export function requestPasswordReset(email: string): Promise<void> {
+  return api.post('/auth/forgotPassword', { email })
+}
+
+export async function resetPassword(reset: PasswordReset): Promise<void> {
+  await enter(await api.post<Session>('/auth/resetPassword', reset))
+}
+
+/** Works offline too. The token is then gone from the device, and lapses on the server. */
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([
+    api.post('/auth/signout', {}, { background: true, timeout: SIGN_OUT_TIMEOUT_MS }),
+  ])
+  await endSession()
+}

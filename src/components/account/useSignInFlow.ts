@@ -1,0 +1,34 @@
+import { useIonRouter } from '@ionic/vue'
+import { useRoute, useRouter } from 'vue-router'
+import { onWipe } from '@/api/session'
+import { returnPath } from '@/utils/returnPath'
+import { routeTo, type RouteName } from '@/utils/routes'
+
+/** An address typed on one of the screens is still there on the next. */
+export const typed = { email: '' }
+onWipe(() => (typed.email = ''))
+
+/**
+ * The sign-in screens replace one another, so that together they take one step of the history and
+ * Back never leads a member into them again.
+ */
+export function useSignInFlow() {
+  const router = useRouter()
+  const ionRouter = useIonRouter()
+  const next = returnPath(useRoute().query.next)
+
+  function show(screen: RouteName, destination = next) {
+    const direction = screen === 'signIn' ? 'back' : 'forward'
+    ionRouter.navigate(routeTo(screen, {}, { next: destination }), direction, 'replace')
+  }
+
+  /** Goes back if that is the destination, where text and scroll position are waiting. */
+  function finish(destination = next) {
+    typed.email = ''
+    const isBehind = ionRouter.canGoBack() && router.options.history.state.back === destination
+    if (isBehind) ionRouter.back()
+    else ionRouter.navigate(destination, 'none', 'replace')
+  }
+
+  return { next, show, finish }
+}
