@@ -2,13 +2,14 @@ import { fileURLToPath } from 'node:url'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
 import { headStart } from './scripts/vite/headStart.ts'
+import { inlineIcons } from './scripts/vite/inlineIcons.ts'
 import { installableApp } from './scripts/vite/installableApp.ts'
 import { pictures } from './scripts/vite/pictures.ts'
 
 const DEV_SERVER = 'http://127.0.0.1:3000'
 
 export default defineConfig({
-  plugins: [vue(), pictures(), headStart(), installableApp()],
+  plugins: [vue(), inlineIcons(), pictures(), headStart(), installableApp()],
   cacheDir: '.cache/vite',
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   define: {

@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/vue-query'
 import { createEventHook } from '@vueuse/core'
 import type { Post } from '#contract/schemas/posts'
 import { mapPosts, postsIn, type PostListData } from './postShapes'
-import { invalidate, queryClient, viewerKey } from './queryClient'
+import { editCached, invalidate, queryClient, viewerKey } from './queryClient'
 
 /** Every list of posts lives under this key, so that one change reaches them all. */
 export const postListKey = (...parts: unknown[]) => viewerKey('posts', ...parts)
@@ -27,15 +27,9 @@ function cachedLists() {
   return queryClient.getQueriesData<PostListData>({ queryKey: postListKey() })
 }
 
-/** A local edit is no sign that the rest is fresh, so the entry keeps its age. */
-function edit<Data>(key: QueryKey, change: (data: Data) => Data) {
-  const { data, dataUpdatedAt } = queryClient.getQueryState<Data>(key) ?? {}
-  if (data) queryClient.setQueryData(key, change(data), { updatedAt: dataUpdatedAt })
-}
-
 function editLists(matches: (post: Post) => boolean, change: (posts: Post[]) => Post[]) {
   for (const [key, data] of cachedLists()) {
-    if (postsIn(data).some(matches)) edit<PostListData>(key, (list) => mapPosts(list, change))
+    if (postsIn(data).some(matches)) editCached<PostListData>(key, (list) => mapPosts(list, change))
   }
 }
 
@@ -53,7 +47,7 @@ export function patchPost(id: string, changes: Partial<Post>): void {
     (post) => post.id === id,
     (posts) => posts.map(patch),
   )
-  edit<Post>(postKey(id), (post) => ('title' in post ? patch(post) : post))
+  editCached<Post>(postKey(id), (post) => ('title' in post ? patch(post) : post))
 }
 
 const postsRemoved = createEventHook<[matches: (post: Post) => boolean]>()

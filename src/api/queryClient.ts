@@ -45,6 +45,12 @@ export function invalidate(...parts: unknown[]): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: viewerKey(...parts) })
 }
 
+/** A local edit is no sign that the rest is fresh, so the entry keeps its age. */
+export function editCached<Data>(key: QueryKey, change: (data: Data) => Data): void {
+  const { data, dataUpdatedAt } = queryClient.getQueryState<Data>(key) ?? {}
+  if (data) queryClient.setQueryData(key, change(data), { updatedAt: dataUpdatedAt })
+}
+
 onWipe((userId) => {
   queryClient.removeQueries({ queryKey: [userId] })
   queryClient.getMutationCache().clear()

@@ -1,7 +1,8 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/vue-query'
 import { computed, reactive, toValue, type MaybeRefOrGetter } from 'vue'
 import type { Page } from '#contract/schemas/common'
-import { queryClient } from './queryClient'
+import { isOnline } from '@/utils/device/network'
+import { editCached } from './queryClient'
 
 export interface PagedItems<Item> {
   readonly items: Item[]
@@ -53,10 +54,9 @@ export function usePagedQuery<Item extends { id: string }>(
 
   async function refresh() {
     if (!isEnabled.value) return
-    queryClient.setQueryData<InfiniteData<Page<Item>>>(
-      queryKey,
-      (data) => data && firstPages(data, 1),
-    )
+    // Reloading every page in turn would be slow, but offline they are all that there is.
+    if (isOnline.value)
+      editCached<InfiniteData<unknown>>(queryKey.value, (data) => firstPages(data, 1))
     await query.refetch()
   }
 

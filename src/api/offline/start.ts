@@ -1,6 +1,7 @@
 import type { InfiniteData, Query } from '@tanstack/vue-query'
 import { useDebounceFn } from '@vueuse/core'
 import { watch } from 'vue'
+import type { Page } from '#contract/schemas/common'
 import { files } from '@/utils/device/files'
 import { isOnline } from '@/utils/device/network'
 import { whenIdle } from '@/utils/whenIdle'
@@ -39,18 +40,23 @@ function withdraw({ queryKey }: Query) {
   void upkeep(({ erasePost }) => erasePost(String(id)))
 }
 
+/** Boards keep their first pages. Of a list that is saved whole, a part must not replace it. */
+function partWorthKeeping({ queryKey: [, kind, listName], state }: Query) {
+  const paged = state.data as InfiniteData<Page<unknown>>
+  if (listName === 'board') return firstPages(paged, BOARD_PAGES_KEPT)
+  const isSavedWhole = kind === 'comments' || listName === 'bookmarks'
+  return isSavedWhole && paged.pages.at(-1)?.nextCursor ? undefined : state.data
+}
+
 function keep(query: Query, isFromServer: boolean) {
   const { queryKey, state } = query
-  const [, kind, listName] = queryKey
-  if (kind === 'post') {
+  if (queryKey[1] === 'post') {
     const [post] = postsUnder(queryKey, state.data)
     if (!post) return withdraw(query)
     if (post.bookmarked && isFromServer) void upkeep(({ renewBookmark }) => renewBookmark(post))
   }
-  const data =
-    listName === 'board'
-      ? firstPages(state.data as InfiniteData<unknown>, BOARD_PAGES_KEPT)
-      : state.data
+  const data = partWorthKeeping(query)
+  if (data === undefined) return
   void writeEntry(queryKey, data, state.dataUpdatedAt).catch(() => undefined)
   void trimSoon()
 }
