@@ -3,7 +3,7 @@ import { ROUTE_PATHS } from '@/utils/routes'
 
 // Not `new URL`: older Android web views find no host in a custom scheme.
 const APP_LINK = new RegExp(`^${APP_SCHEME}:/+(.*)$`, 'i')
-const WEB_LINK = /^https?:\/\/[^/?#]+\/?(.*)$/i
+const WEB_LINK = /^https?:\/\/[^/?#]+\/+(.*)$/i
 
 const SERVER_PAGES: [page: RegExp, screen: string][] = [
   [/^\/p\/([^/?#]+)/, ROUTE_PATHS.post],
