@@ -2,6 +2,7 @@ import '@/components/theme/index.scss'
 import { IonicVue } from '@ionic/vue'
 import { VueQueryPlugin } from '@tanstack/vue-query'
 import { createApp } from 'vue'
+import { refreshProfile } from '@/api/me'
 import { startOfflineStore } from '@/api/offline/start'
 import { queryClient } from '@/api/queryClient'
 import { restoreScope } from '@/api/scope'
@@ -27,6 +28,7 @@ async function start() {
   await router.isReady()
   app.mount('#app')
   manageScreenCode(router)
+  void refreshProfile()
   await startDeviceIntegration(router)
 }
 

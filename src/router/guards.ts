@@ -1,6 +1,7 @@
 import { watch } from 'vue'
 import type { RouteLocationNormalized, Router } from 'vue-router'
 import { onSignInRequired } from '@/api/client'
+import { refreshProfile } from '@/api/me'
 import { currentUser, isOperator, isSessionExpired } from '@/api/session'
 import { showToast } from '@/components/base/feedback'
 import { common } from '@/utils/i18n/messages/common'
@@ -14,10 +15,12 @@ declare module 'vue-router' {
   }
 }
 
-function redirectFor({ meta, fullPath }: RouteLocationNormalized) {
+async function redirectFor({ meta, fullPath }: RouteLocationNormalized) {
   if (meta.access && !currentUser.value) return signInRoute(fullPath)
-  if (meta.access === 'operator' && !isOperator.value) return routeTo('home')
-  return undefined
+  if (meta.access !== 'operator') return undefined
+  // The role may have been granted since the profile was last loaded.
+  if (!isOperator.value) await refreshProfile()
+  return isOperator.value ? undefined : routeTo('home')
 }
 
 export function installGuards(router: Router) {
