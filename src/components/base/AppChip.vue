@@ -13,8 +13,10 @@ const { selected = undefined } = defineProps<{ selected?: boolean; outline?: boo
 .chip {
   display: inline-flex;
   flex: none;
+  max-width: 100%;
   align-items: center;
   min-height: var(--target);
+  padding-block: 4px;
   border-radius: var(--radius-pill);
 
   &:active {
@@ -33,7 +35,6 @@ const { selected = undefined } = defineProps<{ selected?: boolean; outline?: boo
   background: var(--chip-background, var(--color-fill));
   font-size: var(--text-secondary);
   font-weight: 500;
-  white-space: nowrap;
 }
 
 .outline {

@@ -22,6 +22,7 @@ defineProps<{ title?: string; large?: boolean }>()
 
 <style scoped lang="scss">
 .header {
+  display: flow-root;
   padding: var(--ion-safe-area-top, 0) var(--ion-safe-area-right, 0) 0 var(--ion-safe-area-left, 0);
   background: var(--color-surface);
 }
@@ -50,7 +51,7 @@ defineProps<{ title?: string; large?: boolean }>()
 }
 
 h1 {
-  font-size: var(--text-title);
+  font-size: min(var(--text-title), 7vw);
 }
 
 .large,
@@ -70,7 +71,7 @@ h1 {
   }
 
   h1 {
-    font-size: var(--text-heading);
+    font-size: min(var(--text-heading), 7vw);
   }
 }
 </style>

@@ -69,6 +69,7 @@ defineExpose({ scroller })
 }
 
 .body {
+  display: flow-root;
   padding-inline: var(--ion-safe-area-left, 0) var(--ion-safe-area-right, 0);
 }
 

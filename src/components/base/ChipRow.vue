@@ -11,7 +11,6 @@ defineProps<{ label: string }>()
   display: flex;
   gap: 6px;
   overflow-x: auto;
-  min-height: max(var(--target), 1.27rem + 14px);
   padding-inline: var(--gutter);
   scrollbar-width: none;
 }

@@ -35,8 +35,12 @@ const unanswered = defineModel<boolean>('unanswered', { required: true })
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  padding-inline: 8px var(--gutter);
+  padding-inline: var(--gutter);
   border-bottom: var(--hairline);
+}
+
+[role='group'] {
+  margin-inline-start: -8px;
 }
 
 .sort {

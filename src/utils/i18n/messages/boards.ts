@@ -48,7 +48,7 @@ export const t = defineMessages({
     inquire: 'Ask us',
     nowViewing: { all: 'Travellers in every country', country: 'Now viewing', city: 'Now viewing' },
     whereTo: 'Where are you going?',
-    askAbout: 'Curious about {place}?',
+    askAbout: '{place}: ask anything',
     latest: 'Latest posts',
     inquiriesArePrivate: 'Only you and the operators can see your inquiries.',
     signInToInquire: 'Sign in to ask us about the app',
