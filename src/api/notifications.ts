@@ -1,11 +1,10 @@
 import { useQuery, type InfiniteData } from '@tanstack/vue-query'
 import { computed } from 'vue'
-import type { User } from '#contract/schemas/accounts'
 import type { Page } from '#contract/schemas/common'
 import type { Notification, UnreadCount } from '#contract/schemas/notifications'
 import { api } from './client'
 import { invalidate, queryClient, viewerKey } from './queryClient'
-import { currentUser, updateUser } from './session'
+import { currentUser } from './session'
 import { usePagedQuery } from './usePagedQuery'
 
 /** A browser gets no push, so the bell asks now and then while the app is in view. */
@@ -63,8 +62,4 @@ export async function markRead(id: string): Promise<void> {
 
 export async function markAllRead(): Promise<void> {
   showAsRead(() => true, await api.post<UnreadCount>('/notifications/read'))
-}
-
-export async function setCommentAlerts(notifyComments: boolean): Promise<void> {
-  await updateUser(await api.patch<User>('/me', { notifyComments }))
 }

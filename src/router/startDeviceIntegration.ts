@@ -5,6 +5,5 @@ import { isNative } from '@/utils/device/platform'
 export async function startDeviceIntegration(router: Router): Promise<void> {
   if (!isNative) return
   const { startNativeApp } = await import('./nativeApp')
-  await router.isReady()
   await startNativeApp(router)
 }

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import { notificationsOutline, phonePortraitOutline, settingsOutline } from 'ionicons/icons'
 import { computed, ref } from 'vue'
-import { setCommentAlerts } from '@/api/notifications'
+import { changeProfile } from '@/api/me'
 import { allowPush, pushStatus } from '@/api/push'
 import { currentUser } from '@/api/session'
 import { openAppSettings } from '@/utils/device/settings'
@@ -17,7 +17,7 @@ async function change(wanted: boolean) {
   if (beingSaved.value !== undefined) return
   beingSaved.value = wanted
   try {
-    await setCommentAlerts(wanted)
+    await changeProfile({ notifyComments: wanted })
     if (wanted && pushStatus.value === 'prompt') void allowPush()
   } catch (error) {
     void showError(error)

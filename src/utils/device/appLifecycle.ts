@@ -2,7 +2,7 @@ import { App } from '@capacitor/app'
 
 /** Reports each link that opens the app, the one that started it included. */
 export async function onLinkOpened(listener: (link: string) => void): Promise<void> {
-  let hasOpenedLink = false as boolean
+  let hasOpenedLink = false
   await App.addListener('appUrlOpen', ({ url }) => {
     hasOpenedLink = true
     listener(url)
