@@ -1,3 +1,5 @@
 import type { Feature } from '#server/platform/feature'
+import { algoliaJobs, setUpAlgolia } from './algoliaSync'
+import { searchRoutes } from './routes'
 
-export const search: Feature = {}
+export const search: Feature = { prepare: setUpAlgolia, api: searchRoutes, jobs: algoliaJobs }

@@ -1,7 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import type { Db } from '#server/platform/database/database'
 import type { Platform } from '#server/platform/platform'
+import { isPublic } from '#server/visibility/posts'
+import { algoliaPostJob } from './algoliaSync'
+import { engineOf } from './engineQueries'
+import { toEntry } from './entries'
+import { sourceBySeq, sourcesAfter, type SourcePost } from './queries'
+import { tokensOf } from './tokens'
+
+const POSTS_PER_WRITE = 1000
 
 /** Brings the index in step with a post that was just created, edited, hidden, restored or deleted. */
-export function syncSearchIndex(_platform: Platform, _trx: Db, _postSeq: number): Promise<void> {
-  return Promise.resolve()
+export async function syncSearchIndex({ config }: Platform, trx: Db, seq: number): Promise<void> {
+  const post = await sourceBySeq.one(trx, { seq })
+  if (post.feed === 'inquiry') return
+  await indexPosts(trx, [post])
+  if (config.algolia) await algoliaPostJob.enqueue(trx, { id: post.id })
+}
+
+/**
+ * Indexes every post anew, and gives the number that are searchable. It replaces entries in place,
+ * so search stays whole meanwhile. `pauseMs` lets another process write between batches.
+ */
+export async function rebuildSearchIndex({ write }: Platform, { pauseMs = 0 } = {}) {
+  const writeThenPause: Platform['write'] = (work) => write(work).finally(() => sleep(pauseMs))
+  let count = 0
+  for (let after: number | undefined = 0; after !== undefined; ) {
+    const batch = { after, limit: POSTS_PER_WRITE }
+    const posts: SourcePost[] = await writeThenPause(async (trx) => {
+      const sources = await sourcesAfter.all(trx, batch)
+      await indexPosts(trx, sources)
+      return sources
+    })
+    count += posts.filter(isPublic).length
+    after = posts.at(-1)?.seq
+  }
+  for (let isDone = false; !isDone; ) {
+    ;({ isDone } = await writeThenPause((trx) => engineOf(trx).tidy(trx)))
+  }
+  return count
+}
+
+function indexPosts(trx: Db, posts: SourcePost[]): Promise<void> {
+  const rows = posts.filter(isPublic).map((post) => ({
+    seq: post.seq,
+    tokens: tokensOf(toEntry(post), post.countryCode ?? post.feed),
+  }))
+  return engineOf(trx).replace(trx, posts.map(({ seq }) => seq), rows)
 }

@@ -1,0 +1,42 @@
+import { pageOf } from '#contract/schemas/common'
+import { Post } from '#contract/schemas/posts'
+import { SearchPage, SearchQuery, SimilarQuery } from '#contract/schemas/search'
+import { listPostsBySeqs } from '#server/features/posts/reading'
+import { PUBLIC } from '#server/platform/http/access'
+import type { Routes } from '#server/platform/http/routes'
+import { searchPosts } from './searching'
+import { findSimilarQuestions } from './similar'
+
+export const searchRoutes: Routes = (router, platform) => {
+  router.get(
+    '/search',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Posts and articles by title and hashtag',
+        querystring: SearchQuery,
+        response: { 200: SearchPage },
+      },
+    },
+    async ({ viewer, query }) => {
+      const { seqs, ...page } = await searchPosts(platform, viewer, query)
+      return { items: await listPostsBySeqs(platform, viewer, seqs), ...page }
+    },
+  )
+
+  router.get(
+    '/search/similar',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Up to three questions like the one being written',
+        querystring: SimilarQuery,
+        response: { 200: pageOf(Post) },
+      },
+    },
+    async ({ viewer, query }) => {
+      const seqs = await findSimilarQuestions(platform, viewer, query)
+      return { items: await listPostsBySeqs(platform, viewer, seqs), nextCursor: null }
+    },
+  )
+}

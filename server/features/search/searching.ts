@@ -1,0 +1,91 @@
+import { z } from 'zod'
+import type { SearchPage, SearchQuery } from '#contract/schemas/search'
+import { fold, parseQuery } from '#contract/search'
+import { requireCountry } from '#server/features/places/service'
+import { decodeCursor, encodeCursor, Seq } from '#server/platform/paging'
+import type { Platform } from '#server/platform/platform'
+import type { Viewer } from '#server/platform/viewer'
+import { stemOf } from './endings'
+import { foldHashtag } from './entries'
+import { findMatches, START, type Searcher } from './matching'
+import { loadPlaceNames, type PlaceNames } from './placeNames'
+import type { Term } from './terms'
+import { findCorrections } from './typos'
+
+/** The ways to read the words. Each is tried only when those before it found nothing. */
+const READINGS = { typed: asTyped, stems: withoutEndings, corrected: withTypoCorrected }
+
+const Reading = z.enum(['typed', 'stems', 'corrected'])
+const Cursor = z.object({ reading: Reading, tier: z.int().min(0).max(1), seq: Seq })
+
+interface Words {
+  words: string[]
+  places: PlaceNames
+  searcher: Searcher
+}
+
+export type Hits = Omit<SearchPage, 'items'> & { seqs: number[] }
+
+const NOTHING: Hits = { seqs: [], nextCursor: null, highlights: [], isApproximate: false }
+
+export async function searchPosts(
+  platform: Platform,
+  viewer: Viewer,
+  { q, scope, cursor, limit }: SearchQuery,
+): Promise<Hits> {
+  if (scope.length === 2) requireCountry(scope, 'scope')
+  const position = decodeCursor(Cursor, cursor)
+  const query = parseQuery(q)
+  const words = query.words.flatMap((word) => fold(word).split(/\s+/)).filter(Boolean)
+  const hashtags = query.hashtags.map(foldHashtag).filter(Boolean)
+  if (words.length + hashtags.length === 0) return NOTHING
+
+  const searcher = { db: platform.db, viewer }
+  const places = await loadPlaceNames(platform)
+  for (const reading of position ? [position.reading] : Reading.options) {
+    const terms = await READINGS[reading]({ words, places, searcher })
+    if (!terms) continue
+    const window = { from: position ?? START, limit }
+    const { seqs, next } = await findMatches(searcher, { terms, hashtags, scope }, window)
+    if (seqs.length === 0 && !next) continue
+    return {
+      seqs,
+      nextCursor: next ? encodeCursor({ reading, ...next }) : null,
+      highlights: [...new Set([...terms.flat().map(({ text }) => text), ...hashtags])],
+      isApproximate: reading === 'corrected',
+    }
+  }
+  return NOTHING
+}
+
+function asTyped({ words, places }: Words): Term[] {
+  return places.toTerms(words)
+}
+
+function withoutEndings({ words, places }: Words): Term[] | undefined {
+  const stems = words.map(stemOf)
+  return stems.some((stem, index) => stem !== words[index]) ? places.toTerms(stems) : undefined
+}
+
+/** Corrects the one word that is in no post. With none, or two, there is no single typo to blame. */
+async function withTypoCorrected({ words, places, searcher }: Words): Promise<Term[] | undefined> {
+  const terms = places.toTerms(words.map(stemOf))
+  const unknown: Term[] = []
+  for (const term of terms) {
+    const anyPost = { terms: [term], hashtags: [], scope: 'all' }
+    const { next } = await findMatches(searcher, anyPost, { from: START, limit: 0 })
+    if (!next && unknown.push(term) > 1) return undefined
+  }
+
+  const stem = unknown[0]?.[0]?.text
+  const word = words.find((each) => stemOf(each) === stem)
+  // A place's name is spelled right, even if nobody has written about it.
+  if (!stem || !word || places.has(stem) || places.has(word)) return undefined
+  // What looks like an ending may be part of the word, as 도 is of 훗카이도.
+  for (const suspect of new Set([word, stem])) {
+    const corrections = await findCorrections(searcher, places, suspect)
+    const corrected = corrections.flatMap((correction) => places.toTerm(correction))
+    if (corrected.length > 0) return terms.map((term) => (term === unknown[0] ? corrected : term))
+  }
+  return undefined
+}
