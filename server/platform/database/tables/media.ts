@@ -1,16 +1,25 @@
+import type { Generated } from 'kysely'
 import type { MediaKind } from '#contract/schemas/media'
 
+/** A `slot` has no bytes yet. An `uploaded` file is then put to one of the other three uses. */
+export type MediaState = 'slot' | 'uploaded' | 'posted' | 'poster' | 'avatar'
+
+export interface MediaTable {
+  id: string
+  ownerId: string
+  kind: MediaKind
+  state: MediaState
+  /** How often bytes were sent to the slot. */
+  attempts: Generated<number>
+  postSeq: number | null
+  position: Generated<number>
+  width: Generated<number>
+  height: Generated<number>
+  durationSec: number | null
+  posterId: string | null
+  createdAt: string
+}
+
 export interface MediaTables {
-  media: {
-    id: string
-    ownerId: string
-    kind: MediaKind
-    postSeq: number | null
-    position: number
-    width: number
-    height: number
-    durationSec: number | null
-    posterId: string | null
-    createdAt: string
-  }
+  media: MediaTable
 }

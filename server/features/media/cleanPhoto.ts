@@ -1,0 +1,65 @@
+import { Readable } from 'node:stream'
+import sharp, { type Sharp } from 'sharp'
+import { MEDIA_LIMITS } from '#contract/limits'
+import { checkPixels, FileProblem, rejectFile } from '#contract/media'
+import type { CleanMedia } from './uploads'
+
+const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif']
+const PREVIEW_EDGE = 1280
+const THUMB_EDGE = 240
+const THUMB_BYTES = 20_000
+const THUMB_QUALITIES = [76, 55, 30, 10, 1]
+
+// No photo is read twice, so the cache would only hold memory and open files.
+sharp.cache(false)
+
+/** Only the pixels are carried over, upright and in sRGB, which leaves every tag behind. */
+export async function cleanPhoto(path: string): Promise<CleanMedia> {
+  const { data, info } = await decode(path)
+  const { width, height, channels } = info
+  const pixels = () => sharp(data, { raw: { width, height, channels } })
+  const [full, preview, thumb] = await Promise.all([
+    pixels().jpeg({ quality: 84, progressive: true }).toBuffer(),
+    within(pixels(), PREVIEW_EDGE).jpeg({ quality: 74, progressive: true }).toBuffer(),
+    thumbnail(pixels(), Math.min(THUMB_EDGE, width, height)),
+  ])
+  const files = { full: content(full), preview: content(preview), thumb: content(thumb) }
+  return { width, height, durationSec: null, files }
+}
+
+async function decode(path: string) {
+  // Phones write JPEGs with harmless flaws, which the default level would refuse.
+  const photo = sharp(path, { failOn: 'error', limitInputPixels: false })
+  const header = await photo.metadata().catch((error: Error) => {
+    const isUnknown = error.message.includes('unsupported image format')
+    throw new FileProblem({ code: isUnknown ? 'not_a_photo' : 'broken_photo' })
+  })
+  if (!FORMATS.includes(header.format)) throw new FileProblem({ code: 'not_a_photo' })
+  if (header.compression === 'hevc') throw new FileProblem({ code: 'unconverted_heic' })
+  rejectFile(checkPixels(header))
+
+  // The header of a photo that is cut short reads well. Only decoding shows the damage.
+  return within(photo.autoOrient(), MEDIA_LIMITS.photoLongEdge)
+    .flatten({ background: 'white' })
+    .timeout({ seconds: 20 })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => Promise.reject(new FileProblem({ code: 'broken_photo' })))
+}
+
+function within(photo: Sharp, longEdge: number): Sharp {
+  return photo.resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+}
+
+async function thumbnail(photo: Sharp, edge: number): Promise<Buffer> {
+  let bytes: Buffer = Buffer.alloc(0)
+  for (const quality of THUMB_QUALITIES) {
+    bytes = await photo.resize(edge, edge).webp({ quality }).toBuffer()
+    if (bytes.length <= THUMB_BYTES) break
+  }
+  return bytes
+}
+
+function content(bytes: Buffer) {
+  return () => ({ body: Readable.from(bytes), size: bytes.length })
+}

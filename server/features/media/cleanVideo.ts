@@ -1,0 +1,64 @@
+import { createReadStream } from 'node:fs'
+import { stat } from 'node:fs/promises'
+import {
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+} from 'mediabunny'
+import { FileProblem, rejectFile, roundDuration } from '#contract/media'
+import { checkPlayable, inspectVideo, type VideoFacts } from '#contract/video'
+import { outageOf } from '#server/platform/outages'
+import type { CleanMedia } from './uploads'
+
+const BUFFER_BYTES = 1024 * 1024
+
+/** Copies the picture and the sound into a new MP4, and with them nothing else. */
+export async function cleanVideo(path: string): Promise<CleanMedia> {
+  const source = new FilePathSource(path, {
+    maxCacheSize: BUFFER_BYTES,
+    // Reading ahead can fail after the answer is known.
+    handleUnhandledError: () => undefined,
+  })
+  const input = new Input({ source, formats: [MP4, QTFF] })
+  const copy = `${path}.mp4`
+  try {
+    const video = await inspectVideo(input)
+    rejectFile(checkPlayable(video))
+    await repackage(input, video, copy).catch((error: unknown) => {
+      throw outageOf(error) ? error : new FileProblem({ code: 'broken_video' })
+    })
+    const { width, height, span } = video
+    const { size } = await stat(copy)
+    const files = { full: () => ({ body: createReadStream(copy), size }) }
+    return { width, height, durationSec: roundDuration(span.end - span.start), files }
+  } finally {
+    input.dispose()
+  }
+}
+
+async function repackage(input: Input, { span }: VideoFacts, path: string) {
+  const output = new Output({
+    // The index goes first, so playback starts at once, without holding the rest in memory.
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    target: new FilePathTarget(path, { chunkSize: BUFFER_BYTES }),
+  })
+  const conversion = await Conversion.init({
+    input,
+    output,
+    // Locations sit both in tags and in tracks of their own.
+    tags: {},
+    tracks: 'primary',
+    trim: span,
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+    showWarnings: false,
+  })
+  if (conversion.discardedTracks.length > 0) throw new Error('A track could not be copied')
+  // A track's name is often the camera's, and a conversion has no option to leave it out.
+  for (const { metadata } of output.tracks) delete metadata.name
+  await conversion.execute()
+}

@@ -1,0 +1,21 @@
+import type { mediaErrors } from '#contract/errors/media'
+
+export default {
+  too_many_media: '최대 {max}개까지 올릴 수 있어요.',
+  too_many_videos: '동영상은 한 글에 하나만 올릴 수 있어요.',
+  video_too_long: '동영상은 {max}초까지 올릴 수 있어요.',
+  video_too_sharp: '동영상은 {max}p까지 올릴 수 있어요. 화질을 낮춰서 올려 주세요.',
+  media_unavailable: '보관 기간이 지났거나 이미 사용한 파일이에요. 지우고 다시 추가해 주세요.',
+  empty_file: '내용이 없는 파일이에요.',
+  broken_photo: '손상됐거나 일부만 저장된 사진이에요.',
+  broken_video: '손상됐거나 일부만 저장된 동영상이에요.',
+  upload_interrupted: '올리는 중에 연결이 끊겼어요. 다시 시도해 주세요.',
+  photo_too_large: '사진은 {maxMb}MB까지 올릴 수 있어요.',
+  too_many_pixels: '사진은 {max}메가픽셀까지 올릴 수 있어요.',
+  video_too_large: '동영상은 {maxMb}MB까지 올릴 수 있어요.',
+  not_a_photo: '사진이 아니거나 지원하지 않는 형식이에요.',
+  not_a_video: '동영상이 아니거나 지원하지 않는 형식이에요.',
+  unconverted_heic: 'HEIC 사진은 JPEG로 바꿔서 올려 주세요.',
+  unsupported_codec:
+    '{codec} 형식의 동영상은 변환할 수 없어요. H.264(소리는 AAC)로 저장해서 올려 주세요.',
+} satisfies Record<keyof typeof mediaErrors, string>
