@@ -2,6 +2,7 @@ import type { Comment, NewComment } from '#contract/schemas/comments'
 import type { ContentStatus } from '#contract/schemas/common'
 import { refuseBannedWords } from '#server/features/bannedWords/service'
 import { notifyOfComment } from '#server/features/notifications/service'
+import { logAction } from '#server/features/operatorLog/service'
 import { lockAnyPost, lockOwnPost, lockPost, type LockedPost } from '#server/features/posts/writing'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
@@ -51,6 +52,10 @@ export function createComment(
         createdAt: instant(platform.clock),
       })
       await countComment(trx, post, author.id, 1)
+      if (post.feed === 'inquiry' && post.authorId !== author.id) {
+        const about = { operatorId: author.id, memberId: post.authorId, postSeq: post.seq }
+        await logAction(platform, trx, { action: 'inquiry_answered', ...about })
+      }
       await notifyOfComment(platform, trx, {
         post,
         comment: { ...comment, seq },

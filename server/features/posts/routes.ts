@@ -110,6 +110,7 @@ export const postRoutes: Routes = (router, platform) => {
   router.post(
     '/posts/:id/bookmark',
     {
+      config: EVEN_IF_SUSPENDED,
       schema: {
         summary: 'Adds or removes a bookmark',
         params: IdParams,
