@@ -4,6 +4,7 @@ import manifest from '../package.json' with { type: 'json' }
 import { addAccountCommands } from './commands/accounts'
 import { addDataCommands } from './commands/data'
 import { addReindexCommand } from './commands/reindex'
+import { addSeedCommand } from './commands/seed'
 import { addServeCommand } from './commands/serve'
 import { CommandError, Refusal } from './platform/errors'
 import { outageOf } from './platform/outages'
@@ -13,6 +14,7 @@ const program = new Command(manifest.name)
   .version(manifest.version)
 addServeCommand(program)
 addAccountCommands(program)
+addSeedCommand(program)
 addDataCommands(program)
 addReindexCommand(program)
 

@@ -6,6 +6,7 @@ import type { Command } from 'commander'
 import type { FastifyInstance } from 'fastify'
 import { buildApp } from '#server/app'
 import { createJobRunner } from '#server/features'
+import { hasOperator } from '#server/features/users/queries'
 import { SECOND } from '#server/platform/clock'
 import type { Config } from '#server/platform/config/config'
 import { localUrl } from '#server/platform/config/core'
@@ -31,7 +32,7 @@ async function serve(platform: Platform) {
   const address = await listen(app, platform.config)
   jobs.start()
   console.log(`Travel Community is running at ${address}`)
-  if (!(await hasOperator(platform))) {
+  if (!(await hasOperator(platform.db))) {
     console.log(
       'There is no operator yet. Sign up, then run: npx travel-community operator grant <nickname>',
     )
@@ -55,9 +56,4 @@ async function listen(app: FastifyInstance, config: Config): Promise<string> {
   // With PORT=0 the default public address is only known now.
   if (config.publicUrl === localUrl(host, 0)) config.publicUrl = address
   return address
-}
-
-async function hasOperator({ db }: Platform): Promise<boolean> {
-  const operators = db.selectFrom('users').select('id').where('role', '=', 'operator').limit(1)
-  return !!(await operators.executeTakeFirst())
 }

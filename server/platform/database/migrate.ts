@@ -26,9 +26,16 @@ const MIGRATIONS = {
   '010-search': search,
 }
 
-export async function migrate(db: Db): Promise<void> {
+const NAMES = Object.keys(MIGRATIONS)
+
+/** A data format is named after its last migration. */
+export const CURRENT_FORMAT = NAMES.at(-1) ?? ''
+
+export const isKnownFormat = (format: string) => NAMES.includes(format)
+
+export async function migrate(db: Db, format = CURRENT_FORMAT): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) }
-  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  const { error } = await new Migrator({ db, provider }).migrateTo(format)
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
     throw new CommandError(
       'This data was written by a newer release and has been left as it is. Run that release, ' +

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely'
 import pg from 'pg'
+import Cursor from 'pg-cursor'
 import type { Logger } from 'pino'
 import { SECOND } from '../clock'
 import type { Database } from './database'
@@ -15,7 +16,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
   // Unheard, a lost connection would end the process. The pool replaces it.
   pool.on('connect', (client) => client.on('error', () => undefined))
   pool.on('error', (error) => log.warn({ reason: error.message }, 'lost a database connection'))
-  const db = new Kysely<Tables>({ dialect: new IdentityDialect({ pool }) })
+  const db = new Kysely<Tables>({ dialect: new IdentityDialect({ pool, cursor: Cursor }) })
 
   const write: Database['write'] = async (work) => {
     for (let attempt = 1; ; attempt++) {

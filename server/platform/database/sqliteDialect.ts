@@ -9,6 +9,7 @@ import {
   type DatabaseConnection,
   type LimitNode,
   type SqliteDialectConfig,
+  type TransactionSettings,
 } from 'kysely'
 
 /** Lets SQLite run the queries as they are written for PostgreSQL. */
@@ -32,8 +33,9 @@ export class PortableSqliteDialect extends SqliteDialect {
 
 class WriteLockingDriver extends SqliteDriver {
   // A deferred transaction fails instead of waiting when another process has written meanwhile.
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'))
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'
+    await connection.executeQuery(CompiledQuery.raw(begin))
   }
 }
 
