@@ -1,9 +1,84 @@
 <script setup lang="ts">
+import { alertCircleOutline, bookOutline, createOutline, ellipsisHorizontal } from 'ionicons/icons'
+import { computed } from 'vue'
+import { useRouter } from 'vue-router'
+import { EMERGENCY_TEXTS } from '#content/emergency/texts'
+import { postText } from '#contract/articles'
+import { serviceDate } from '#contract/calendar'
+import type { Post } from '#contract/schemas/posts'
+import { useArticle } from '@/api/articleDetail'
+import { isOperator } from '@/api/session'
+import ArticleText from '@/components/article/ArticleText.vue'
+import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import EmptyState from '@/components/base/EmptyState.vue'
+import { showActions } from '@/components/base/feedback'
+import IconButton from '@/components/base/IconButton.vue'
+import QueryState from '@/components/base/QueryState.vue'
+import { useGoBack } from '@/components/base/useGoBack'
+import { useModerationActions } from '@/components/moderation/useModerationActions'
+import PostActions from '@/components/post/PostActions.vue'
+import PostDisclaimer from '@/components/post/PostDisclaimer.vue'
+import PostHashtags from '@/components/post/PostHashtags.vue'
+import ShareButton from '@/components/share/ShareButton.vue'
+import { authorName } from '@/utils/format/names'
+import { formatDate } from '@/utils/format/time'
+import { language } from '@/utils/i18n'
+import { common } from '@/utils/i18n/messages/common'
+import { t } from '@/utils/i18n/messages/guides'
+import { routeTo } from '@/utils/routes'
 
-defineProps<{ id: string }>()
+const { id } = defineProps<{ id: string }>()
+
+const router = useRouter()
+const { query, article, isGone } = useArticle(id)
+const shown = { data: article, error: query.error, refetch: query.refetch }
+const { postActions } = useModerationActions(useGoBack())
+
+const menu = computed(() => {
+  const edit = {
+    label: common('edit'),
+    icon: createOutline,
+    run: () => router.push(routeTo('operatorArticle', { id })),
+  }
+  if (isOperator.value) return [edit]
+  return article.value ? postActions(article.value) : []
+})
+
+function byline({ author, updatedAt }: Post) {
+  const date = formatDate(serviceDate(new Date(updatedAt)))
+  return `${authorName(author)} · ${t('updatedOn', { date })}`
+}
 </script>
 
 <template>
-  <AppPage title="Article" />
+  <AppPage plain padded>
+    <template v-if="article" #actions>
+      <ShareButton :id kind="post" :title="postText(article, language).title" />
+      <IconButton :icon="ellipsisHorizontal" :label="common('more')" @click="showActions(menu)" />
+    </template>
+    <EmptyState
+      v-if="isGone"
+      :icon="bookOutline"
+      :title="t('articleGone')"
+      :hint="t('articleGoneHint')"
+    >
+      <AppButton variant="outline" small :to="routeTo('home')">{{ t('goHome') }}</AppButton>
+    </EmptyState>
+    <QueryState v-else v-slot="{ data }" :query="shown">
+      <div class="stack">
+        <ArticleText
+          v-bind="postText(data, language)"
+          :country-code="data.countryCode"
+          :byline="byline(data)"
+        />
+        <PostHashtags :hashtags="data.hashtags" />
+        <PostDisclaimer />
+        <AppButton variant="outline" :icon="alertCircleOutline" :to="routeTo('emergency')">
+          {{ EMERGENCY_TEXTS[language].title }}
+        </AppButton>
+      </div>
+    </QueryState>
+    <template v-if="article" #footer><PostActions :post="article" /></template>
+  </AppPage>
 </template>

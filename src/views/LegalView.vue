@@ -1,9 +1,44 @@
 <script setup lang="ts">
+import { chatbubbleEllipsesOutline, mailOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import { LEGAL_PAGES, LEGAL_UPDATED_ON, type LegalPageName } from '#content/legal/pages'
+import { useConfig } from '@/api/config'
+import MarkdownText from '@/components/article/MarkdownText.vue'
+import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import { formatDate } from '@/utils/format/time'
+import { language } from '@/utils/i18n'
+import { t } from '@/utils/i18n/messages/guides'
+import { routeTo } from '@/utils/routes'
 
-defineProps<{ page: string }>()
+const { page } = defineProps<{ page: LegalPageName }>()
+
+const config = useConfig()
+const text = computed(() => LEGAL_PAGES[page][language.value])
 </script>
 
 <template>
-  <AppPage title="Legal" />
+  <AppPage :title="text.title" back-to="my" plain padded>
+    <div class="stack">
+      <p class="detail">{{ t('legalUpdatedOn', { date: formatDate(LEGAL_UPDATED_ON) }) }}</p>
+      <MarkdownText :source="text.body" />
+      <template v-if="page !== 'credits'">
+        <AppButton
+          variant="secondary"
+          :icon="chatbubbleEllipsesOutline"
+          :to="routeTo('compose', {}, { board: 'inquiry' })"
+        >
+          {{ t('inquiryBoard') }}
+        </AppButton>
+        <AppButton
+          v-if="config.contactEmail"
+          variant="outline"
+          :icon="mailOutline"
+          :href="`mailto:${config.contactEmail}`"
+        >
+          {{ config.contactEmail }}
+        </AppButton>
+      </template>
+    </div>
+  </AppPage>
 </template>

@@ -12,12 +12,11 @@ import { countryName, formatDay, placeName, type Reader } from './reader'
 /** Answers give way to the size budget first, and only then the end of the text. */
 export function postPage(reader: Reader, post: PostDetail): string {
   const { title, body } = postText(post, reader.language)
-  const [cover] = post.media
   const preview = {
     title,
     path: `/p/${post.id}`,
     summary: post.isArticle ? markdownSummary(body) : body,
-    image: cover?.kind === 'image' ? cover.url : cover?.thumbUrl,
+    image: post.media[0]?.previewUrl,
   }
   const others = post.comments.items.filter(({ id }) => id !== post.acceptedCommentId)
   const comments = post.acceptedComment ? [post.acceptedComment, ...others] : others
@@ -91,11 +90,13 @@ function memberText(text: string): Html {
   return html`<p class="text">${text}</p>`
 }
 
-function picture({ kind, url, thumbUrl, width, height }: Media, description: string): Html {
-  const source = html`src="${url}" width="${width}" height="${height}"`
-  if (kind === 'image') return html`<img ${source} alt="${description}" loading="lazy" />`
-  const poster = thumbUrl && html`poster="${thumbUrl}"`
-  return html`<video ${source} ${poster} preload="none" controls playsinline></video>`
+function picture({ kind, url, previewUrl, width, height }: Media, description: string): Html {
+  const size = html`width="${width}" height="${height}"`
+  if (kind === 'image') {
+    return html`<img src="${previewUrl ?? url}" ${size} alt="${description}" loading="lazy" />`
+  }
+  const poster = previewUrl && html`poster="${previewUrl}"`
+  return html`<video src="${url}" ${size} ${poster} preload="none" controls playsinline></video>`
 }
 
 function authorName({ t }: Reader, { nickname, isDeleted, isOperator }: Author): string {

@@ -1,0 +1,102 @@
+<script setup lang="ts">
+import { IonIcon } from '@ionic/vue'
+import { computed } from 'vue'
+import { headlineTitle } from '#contract/articles'
+import { useArticleHeadlines } from '@/api/articleHeadlines'
+import { countryName } from '@/api/places'
+import { language } from '@/utils/i18n'
+import { t } from '@/utils/i18n/messages/homeHelp'
+import { routeTo } from '@/utils/routes'
+import AppPressable from '../base/AppPressable.vue'
+import { onPullToRefresh } from '../base/pageContext'
+import SectionTitle from '../base/SectionTitle.vue'
+import { TOPIC_ICONS } from './topicIcons'
+
+const { countryCode } = defineProps<{ countryCode: string | null }>()
+
+const { headlines, refetch } = useArticleHeadlines()
+onPullToRefresh(refetch)
+
+const pinned = computed(() =>
+  headlines.value.filter(
+    (headline) => headline.pinned && (!countryCode || headline.countryCode === countryCode),
+  ),
+)
+</script>
+
+<template>
+  <section v-if="pinned.length">
+    <SectionTitle :title="t('guides')" />
+    <ul :key="String(countryCode)" :class="{ overflowing: pinned.length > 3 }">
+      <li v-for="headline in pinned" :key="headline.id">
+        <AppPressable class="card tile" :to="routeTo('article', { id: headline.id })">
+          <span class="top">
+            <IonIcon :icon="TOPIC_ICONS[headline.topic]" aria-hidden="true" />
+            <span v-if="!countryCode" class="country clamp">
+              {{ countryName(headline.countryCode) }}
+            </span>
+          </span>
+          <span class="title clamp">{{ headlineTitle(headline, language) }}</span>
+        </AppPressable>
+      </li>
+    </ul>
+  </section>
+</template>
+
+<style scoped lang="scss">
+// The row scrolls from edge to edge of the page, through its gutters.
+ul {
+  display: flex;
+  gap: 8px;
+  overflow-x: auto;
+  margin-inline: calc(-1 * var(--gutter));
+  padding-inline: var(--gutter);
+  list-style: none;
+  scrollbar-width: none;
+}
+
+li {
+  display: flex;
+  flex: 1 0 6.75rem;
+  min-width: 0;
+}
+
+// Wide enough that a phone shows part of the next tile.
+.overflowing li {
+  flex-basis: 8.5rem;
+}
+
+.tile {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 8px;
+  padding: 12px;
+  color: var(--color-text);
+}
+
+.top {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+}
+
+ion-icon {
+  flex: none;
+  color: var(--color-accent);
+  font-size: 24px;
+}
+
+.country {
+  color: var(--color-muted);
+  font-size: var(--text-caption);
+}
+
+.title {
+  --lines: 3;
+
+  font-size: var(--text-secondary);
+  font-weight: 600;
+  line-height: 1.35;
+}
+</style>

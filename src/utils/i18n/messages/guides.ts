@@ -1,0 +1,36 @@
+import { defineMessages } from '..'
+
+export const t = defineMessages({
+  ko: {
+    guide: '여행 정보',
+    updatedOn: '{date} 기준',
+    articleGone: '삭제됐거나 없는 글이에요',
+    articleGoneHint: '홈에서 다른 여행 정보를 볼 수 있어요.',
+    goHome: '홈으로 가기',
+    benefits: '혜택',
+    noBenefits: '지금 진행 중인 혜택이 없어요',
+    noBenefitsHint: '제휴 숙소, 맛집, 투어 혜택이 생기면 여기에 보여 드려요.',
+    allBenefits: '모든 나라의 혜택 보기',
+    benefitGone: '종료됐거나 없는 혜택이에요',
+    benefitScope: '혜택을 볼 나라',
+    opensAt: '{site}에서 열려요',
+    legalUpdatedOn: '최종 수정일 {date}',
+    inquiryBoard: '문의 게시판에 쓰기',
+  },
+  en: {
+    guide: 'Guide',
+    updatedOn: 'As of {date}',
+    articleGone: 'This article no longer exists',
+    articleGoneHint: 'Home has the other guides.',
+    goHome: 'Go to Home',
+    benefits: 'Benefits',
+    noBenefits: 'No deals are running now',
+    noBenefitsHint: 'Partners’ lodging, food and tour deals will appear here.',
+    allBenefits: 'See every country’s deals',
+    benefitGone: 'This deal has ended or no longer exists',
+    benefitScope: 'Deals to show',
+    opensAt: 'Opens {site}',
+    legalUpdatedOn: 'Last updated {date}',
+    inquiryBoard: 'Write on the inquiry board',
+  },
+})
