@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '../limits'
 import { MAX_SUSPENSIONS_AT_ONCE, REPORT_REASONS } from '../moderation'
 import { ContentStatus, Id, Instant, line, PageQuery } from './common'
 import { Media } from './media'
+import { Post } from './posts'
 import { Author } from './users'
 
 export const TargetType = z.enum(['post', 'comment'])
@@ -12,6 +13,8 @@ export const NewReport = z.object({ reason: z.enum(REPORT_REASONS) })
 
 export const Verdict = z.enum(['visible', 'deleted'])
 export type Verdict = z.infer<typeof Verdict>
+
+export const StatusChange = z.object({ status: Verdict })
 
 /** A member as operators see them. */
 export const Account = Author.extend({ joinedAt: Instant, isSuspended: z.boolean() })
@@ -62,6 +65,9 @@ export const QueueItem = z.object({
   reports: z.array(OpenReport),
 })
 export type QueueItem = z.infer<typeof QueueItem>
+
+export const InboxInquiry = Post.extend({ isAnswered: z.boolean() })
+export type InboxInquiry = z.infer<typeof InboxInquiry>
 
 export const Workload = z.object({
   hidden: z.int(),

@@ -1,3 +1,4 @@
 import type { Feature } from '#server/platform/feature'
+import { bannedWordRoutes } from './routes'
 
-export const bannedWords: Feature = {}
+export const bannedWords: Feature = { api: bannedWordRoutes }

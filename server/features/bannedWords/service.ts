@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto'
+import type { BannedWord } from '#contract/schemas/bannedWords'
+import type { Page, PageQuery } from '#contract/schemas/common'
 import { comparisonKey } from '#contract/text'
+import { logAction } from '#server/features/operatorLog/service'
+import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
-import { prepared } from '#server/platform/database/prepared'
-import { Refusal } from '#server/platform/errors'
-
-const allBannedWords = prepared((db) => db.selectFrom('bannedWords').select(['key', 'word']))
+import { found, Refusal } from '#server/platform/errors'
+import { newestFirst } from '#server/platform/paging'
+import type { Platform } from '#server/platform/platform'
+import type { Member } from '#server/platform/viewer'
+import { allBannedWords, deleteWord, insertWord, selectWords } from './queries'
 
 /** Takes the texts by field name, so that the refusal can point at the field. */
 export async function refuseBannedWords(db: Db, texts: Record<string, string | undefined>) {
@@ -14,4 +20,30 @@ export async function refuseBannedWords(db: Db, texts: Record<string, string | u
     const match = banned.find(({ key }) => comparable.includes(key))
     if (match) throw new Refusal('banned_word', { field, details: { word: match.word } })
   }
+}
+
+export async function listWords({ db }: Platform, query: PageQuery): Promise<Page<BannedWord>> {
+  const { items, nextCursor } = await newestFirst(query, (window) => selectWords(db, window))
+  return { items: items.map(({ id, word, createdAt }) => ({ id, word, createdAt })), nextCursor }
+}
+
+export function banWord(platform: Platform, operator: Member, word: string): Promise<BannedWord> {
+  return platform.write(async (trx) => {
+    const banned = await insertWord(trx, {
+      id: randomUUID(),
+      key: comparisonKey(word),
+      word,
+      createdAt: instant(platform.clock),
+    })
+    if (!banned) throw new Refusal('word_already_banned', { field: 'word' })
+    await logAction(platform, trx, { action: 'word_banned', operatorId: operator.id, label: word })
+    return banned
+  })
+}
+
+export function unbanWord(platform: Platform, operator: Member, id: string): Promise<void> {
+  return platform.write(async (trx) => {
+    const { word: label } = found(await deleteWord(trx, id))
+    await logAction(platform, trx, { action: 'word_unbanned', operatorId: operator.id, label })
+  })
 }

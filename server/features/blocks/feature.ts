@@ -1,3 +1,4 @@
 import type { Feature } from '#server/platform/feature'
+import { blockRoutes } from './routes'
 
-export const blocks: Feature = {}
+export const blocks: Feature = { api: blockRoutes }

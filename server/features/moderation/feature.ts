@@ -1,3 +1,16 @@
+import { HOUR } from '#server/platform/clock'
 import type { Feature } from '#server/platform/feature'
+import { recurringJob } from '#server/platform/jobs/job'
+import { cityRoutes } from './cityRoutes'
+import { operatorRoutes } from './operatorRoutes'
+import { purgeDeletedContent } from './purge'
+import { reportRoutes } from './routes'
 
-export const moderation: Feature = {}
+export const moderation: Feature = {
+  api(router, platform) {
+    for (const routes of [reportRoutes, operatorRoutes, cityRoutes]) routes(router, platform)
+  },
+  jobs: (platform) => [
+    recurringJob('purge deleted content', HOUR, () => purgeDeletedContent(platform)),
+  ],
+}

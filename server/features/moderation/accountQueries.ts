@@ -1,0 +1,75 @@
+import { sql, type ExpressionBuilder, type SqlBool } from 'kysely'
+import { AUTHOR_COLUMNS } from '#server/features/users/authors'
+import type { Db } from '#server/platform/database/database'
+import type { Tables } from '#server/platform/database/tables'
+
+/** Weaker than `for update`, so that the foreign keys of the member's other writes do not wait. */
+export function lockAccounts(trx: Db, ids: string[]) {
+  return trx
+    .selectFrom('users')
+    .select(['id', 'role', 'suspendedAt'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute()
+}
+
+export async function updateSuspendedAt(trx: Db, id: string, suspendedAt: string | null) {
+  await trx.updateTable('users').set({ suspendedAt }).where('id', '=', id).execute()
+}
+
+function selectAccounts(db: Db) {
+  return db
+    .selectFrom('users')
+    .select(['users.id', 'users.createdAt', 'users.suspendedAt', ...AUTHOR_COLUMNS])
+}
+
+export function selectAccountsByIds(db: Db, ids: string[]) {
+  return selectAccounts(db)
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .execute()
+}
+
+export type AccountRow = Awaited<ReturnType<typeof selectAccountsByIds>>[number]
+
+function countWritten(eb: ExpressionBuilder<Tables, 'users'>, table: 'posts' | 'comments') {
+  return eb
+    .selectFrom(table)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .whereRef('authorId', '=', 'users.id')
+    .where('status', '<>', 'deleted')
+    .$asScalar()
+    .$notNull()
+}
+
+export interface AccountSearch {
+  nicknameKey: string
+  suspended: boolean
+}
+
+/** A deleted account has no nickname key, so neither search finds it. */
+function selectActive(db: Db, { suspended }: AccountSearch) {
+  return selectAccounts(db)
+    .select((eb) => [
+      countWritten(eb, 'posts').as('postCount'),
+      countWritten(eb, 'comments').as('commentCount'),
+    ])
+    .$if(suspended, (query) => query.where('suspendedAt', 'is not', null))
+}
+
+export function selectNamedExactly(db: Db, search: AccountSearch) {
+  return selectActive(db, search).where('nicknameKey', '=', search.nicknameKey).execute()
+}
+
+export function selectNamedAlike(
+  db: Db,
+  search: AccountSearch,
+  { after, limit }: { after?: [createdAt: string, id: string] | null; limit: number },
+) {
+  const pattern = `%${search.nicknameKey.replace(/[!%_]/g, '!$&')}%`
+  let query = selectActive(db, search)
+    .where(sql<SqlBool>`"nicknameKey" like ${pattern} escape '!'`)
+    .where('nicknameKey', '<>', search.nicknameKey)
+  if (after) query = query.where(sql<SqlBool>`("createdAt", id) < (${after[0]}, ${after[1]})`)
+  return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(limit).execute()
+}

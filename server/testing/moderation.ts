@@ -1,0 +1,28 @@
+export const FIVE_REPORTERS = ['Ahri', 'Bora', 'Chan', 'Dain', 'Eun']
+
+/** Only a comment names a post. */
+const pathOf = (item) => `/${item.postId ? 'comments' : 'posts'}/${item.id}`
+
+export const report = (member, item, reason = 'spam') =>
+  member.post(`${pathOf(item)}/report`, { reason })
+
+export const attemptReport = (member, item, reason = 'spam') =>
+  member.attempt('POST', `${pathOf(item)}/report`, { reason })
+
+export async function allReport(members, item, reason = 'spam') {
+  for (const member of members) await report(member, item, reason)
+}
+
+export const decide = (operator, item, status) =>
+  operator.patch(`${pathOf(item)}/status`, { status })
+
+export const attemptDecision = (member, item, status) =>
+  member.attempt('PATCH', `${pathOf(item)}/status`, { status })
+
+export const suspend = (operator, members, removeContent = false) =>
+  operator.post('/operator/suspensions', { userIds: members.map(({ id }) => id), removeContent })
+
+/** The log's actions in the order in which they happened. */
+export async function loggedActions(operator) {
+  return (await operator.all('/operator/log')).map(({ action }) => action).reverse()
+}
