@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/vue-query'
+import { keepPreviousData, useQuery } from '@tanstack/vue-query'
 import { computed, onScopeDispose, shallowRef } from 'vue'
 import type { HiddenPost, Post, PostDetail } from '#contract/schemas/posts'
 import { api } from './client'
@@ -19,6 +19,13 @@ export function updateRows(post: PostDetail): void {
   patchPost(post.id, { likeCount, commentCount, acceptedCommentId, liked, bookmarked, status })
 }
 
+/** Changes what only the post's own screen shows; `patchPost` is for what its rows show too. */
+export function editDetail(id: string, change: (post: PostDetail) => Partial<PostDetail>): void {
+  queryClient.setQueryData<PostAnswer>(postKey(id), (post) =>
+    isReadable(post) ? { ...post, ...change(post) } : undefined,
+  )
+}
+
 async function fetchPost(id: string, signal: AbortSignal) {
   const answer = await api.get<PostAnswer>(`/posts/${id}`, undefined, { signal })
   if (isReadable(answer)) updateRows(answer)
@@ -31,6 +38,8 @@ export function usePost(id: string) {
     queryKey: postKey(id),
     queryFn: ({ signal }) => fetchPost(id, signal),
     staleTime: 0,
+    // Signing in changes the key, and the reader should come back to the screen as it was.
+    placeholderData: keepPreviousData,
     meta: { offline: true },
   })
 

@@ -1,7 +1,28 @@
 <script setup lang="ts">
+import { bookmarkOutline } from 'ionicons/icons'
+import { useBookmarks } from '@/api/ownPosts'
+import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import EmptyState from '@/components/base/EmptyState.vue'
+import PostList from '@/components/post/PostList.vue'
+import { t } from '@/utils/i18n/messages/activity'
+import { routeTo } from '@/utils/routes'
+
+const list = useBookmarks()
 </script>
 
 <template>
-  <AppPage title="Bookmarks" />
+  <AppPage :title="t('bookmarks.title')" back-to="my" plain>
+    <PostList :list>
+      <template #empty>
+        <EmptyState
+          :icon="bookmarkOutline"
+          :title="t('bookmarks.empty')"
+          :hint="t('bookmarks.hint')"
+        >
+          <AppButton variant="outline" small :to="routeTo('boards')">{{ t('browse') }}</AppButton>
+        </EmptyState>
+      </template>
+    </PostList>
+  </AppPage>
 </template>

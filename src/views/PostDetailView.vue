@@ -1,9 +1,92 @@
 <script setup lang="ts">
+import { useIonRouter } from '@ionic/vue'
+import { whenever } from '@vueuse/core'
+import { computed, useTemplateRef } from 'vue'
+import { hasCode } from '@/api/errors'
+import { usePost } from '@/api/postDetail'
 import AppPage from '@/components/base/AppPage.vue'
+import { showError } from '@/components/base/feedback'
+import OfflineNote from '@/components/base/OfflineNote.vue'
+import QueryState from '@/components/base/QueryState.vue'
+import AcceptedAnswer from '@/components/comment/AcceptedAnswer.vue'
+import CommentBox from '@/components/comment/CommentBox.vue'
+import CommentSection from '@/components/comment/CommentSection.vue'
+import { useLinkedComment } from '@/components/comment/useLinkedComment'
+import PostActions from '@/components/post/PostActions.vue'
+import PostContent from '@/components/post/PostContent.vue'
+import PostDisclaimer from '@/components/post/PostDisclaimer.vue'
+import PostMenu from '@/components/post/PostMenu.vue'
+import PostUnavailable from '@/components/post/PostUnavailable.vue'
+import { t } from '@/utils/i18n/messages/post'
+import { routeTo } from '@/utils/routes'
 
-defineProps<{ id: string }>()
+const { id } = defineProps<{ id: string }>()
+
+const { query, post, detail, isGone, isWithheld } = usePost(id)
+const comments = useTemplateRef('comments')
+const commentBox = useTemplateRef('commentBox')
+const router = useIonRouter()
+
+const isInquiry = computed(() => post.value?.boardType === 'inquiry')
+
+whenever(
+  () => post.value?.isArticle,
+  () => router.navigate(routeTo('article', { id }), 'none', 'replace'),
+  { immediate: true },
+)
+
+useLinkedComment(
+  id,
+  () => comments.value !== null,
+  async (commentId) => {
+    // A stored copy may lack the comment, or still have one that has been deleted.
+    await query.refetch({ cancelRefetch: false })
+    await comments.value?.show(commentId, { highlight: true }).catch(showError)
+  },
+)
 </script>
 
 <template>
-  <AppPage title="PostDetail" />
+  <AppPage :title="post ? undefined : t('screen')" back-to="boards" plain>
+    <template v-if="post" #actions>
+      <PostMenu :post />
+    </template>
+
+    <PostUnavailable v-if="isGone || isWithheld" :withheld="isWithheld" />
+    <template v-else>
+      <template v-if="post && !post.isArticle">
+        <OfflineNote v-if="hasCode(query.error.value, 'offline')" class="offline" />
+        <PostContent :post />
+        <div class="under-post stack">
+          <PostActions :post @comments="comments?.scrollTo()" />
+          <AcceptedAnswer v-if="detail?.acceptedComment" :answer="detail.acceptedComment" />
+          <PostDisclaimer v-if="!isInquiry" />
+        </div>
+      </template>
+      <QueryState :query>
+        <CommentSection
+          v-if="detail && !detail.isArticle"
+          ref="comments"
+          :post="detail"
+          @reply="commentBox?.replyTo($event)"
+        />
+      </QueryState>
+    </template>
+
+    <template v-if="post?.status === 'visible'" #footer>
+      <CommentBox ref="commentBox" :post @sent="comments?.show($event.id).catch(showError)" />
+    </template>
+  </AppPage>
 </template>
+
+<style scoped lang="scss">
+.offline {
+  margin-bottom: 12px;
+}
+
+.under-post {
+  --gap: 10px;
+
+  padding: 0 var(--gutter) var(--gutter);
+}
+</style>

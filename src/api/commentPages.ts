@@ -1,0 +1,93 @@
+import { useInfiniteQuery } from '@tanstack/vue-query'
+import { computed, reactive, ref, type Ref } from 'vue'
+import type { Comment, CommentPage } from '#contract/schemas/comments'
+import type { PostDetail } from '#contract/schemas/posts'
+import { inThreadOrder } from '@/utils/commentThreads'
+import { api } from './client'
+import { hasCode } from './errors'
+import { commentsKey } from './postCache'
+import { queryClient } from './queryClient'
+import { uniqueItems, type PagedItems } from './usePagedQuery'
+
+/** An earlier page has no cursor that leads on, so it remembers which page it was put before. */
+type Position = string | null | { earlier: string; before: Position }
+
+/** The first page's position where null would mean "no more pages". */
+const START = ''
+
+const isEarlier = (position: Position) => typeof position === 'object' && position !== null
+
+/**
+ * A post's comments. Most threads fit in the page that comes with the post; longer ones are paged,
+ * from their start or from around one comment.
+ */
+export function useCommentPages(postId: string, post: Readonly<Ref<PostDetail | undefined>>) {
+  const around = ref<string>()
+  const keyAround = (id?: string) => (id ? [...commentsKey(postId), id] : commentsKey(postId))
+  const fetchPage = (params: object) => api.get<CommentPage>(`/posts/${postId}/comments`, params)
+  const isPaged = computed(() => Boolean(around.value ?? post.value?.comments.nextCursor))
+
+  const query = useInfiniteQuery(
+    computed(() => ({
+      queryKey: keyAround(around.value),
+      queryFn: ({ pageParam }: { pageParam: Position }) => {
+        const cursor = isEarlier(pageParam) ? pageParam.earlier : pageParam
+        return fetchPage(cursor ? { cursor } : { around: around.value })
+      },
+      initialPageParam: null as Position,
+      getNextPageParam: (page: CommentPage, _pages: unknown, position: Position) =>
+        isEarlier(position) ? (position.before ?? START) : page.nextCursor,
+      getPreviousPageParam: (page: CommentPage, _pages: unknown, position: Position) =>
+        page.previousCursor ? { earlier: page.previousCursor, before: position } : null,
+      enabled: isPaged.value,
+      meta: { offline: !around.value },
+      gcTime: 0,
+      refetchOnWindowFocus: false,
+      shallow: true,
+    })),
+  )
+
+  const pages = computed(
+    () => (isPaged.value && query.data.value?.pages) || (post.value ? [post.value.comments] : []),
+  )
+
+  async function refresh() {
+    if (around.value) around.value = undefined
+    else if (isPaged.value) await query.refetch()
+  }
+
+  const list: PagedItems<Comment> = reactive({
+    items: computed(() => inThreadOrder(uniqueItems(pages.value))),
+    // The post's screen already says when a reload failed.
+    error: computed(() => (pages.value.at(-1)?.nextCursor ? query.error.value : null)),
+    isLoading: computed(() => !post.value),
+    isFetching: query.isFetching,
+    hasMore: computed(() => Boolean(pages.value.at(-1)?.nextCursor)),
+    failedToLoadMore: query.isError,
+    loadMore: () => query.fetchNextPage({ cancelRefetch: false }),
+    refresh,
+    refreshIfStale: () => Promise.resolve(),
+  })
+
+  /** Brings a comment into the list, however far down it is. False when it is gone. */
+  async function include(id: string): Promise<boolean> {
+    if (list.items.some((comment) => comment.id === id)) return true
+    try {
+      const page = await fetchPage({ around: id })
+      queryClient.setQueryData(keyAround(id), { pages: [page], pageParams: [null] })
+      around.value = id
+      return true
+    } catch (error) {
+      if (hasCode(error, 'not_found', 'invalid_input')) return false
+      throw error
+    }
+  }
+
+  return {
+    list,
+    include,
+    hasEarlier: computed(() => Boolean(pages.value[0]?.previousCursor)),
+    isLoadingEarlier: query.isFetchingPreviousPage,
+    loadEarlier: () => query.fetchPreviousPage({ throwOnError: true }),
+  }
+}

@@ -1,0 +1,126 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import type { Comment } from '#contract/schemas/comments'
+import type { Post } from '#contract/schemas/posts'
+import { acceptAnswer } from '@/api/comments'
+import { viewerId } from '@/api/session'
+import { t } from '@/utils/i18n/messages/comments'
+import AppBadge from '../base/AppBadge.vue'
+import { showError, showToast } from '../base/feedback'
+import AuthorLine from '../post/AuthorLine.vue'
+import LinkedText from '../post/LinkedText.vue'
+import CommentMenu from './CommentMenu.vue'
+import CommentQuote from './CommentQuote.vue'
+
+const { comment, post, nested } = defineProps<{
+  comment: Comment
+  post: Post
+  /** Its top-level comment is shown above it. */
+  nested?: boolean
+  highlighted?: boolean
+}>()
+defineEmits<{ reply: [] }>()
+
+const isAccepted = computed(() => post.acceptedCommentId === comment.id)
+const isByAsker = computed(() => comment.authorId === post.authorId && !comment.author.isDeleted)
+const isOpen = computed(() => comment.status === 'visible' && post.status === 'visible')
+const canAccept = computed(() => post.authorId === viewerId.value && !isByAsker.value)
+const needsQuote = computed(
+  () => comment.replyToId && !(nested && comment.replyToId === comment.threadId),
+)
+
+async function toggleAcceptance() {
+  const answer = isAccepted.value ? null : comment
+  await acceptAnswer(post.id, answer)
+  await showToast(t(answer ? 'acceptedToast' : 'withdrawnToast'))
+}
+</script>
+
+<template>
+  <article
+    class="comment"
+    :class="{ nested, highlighted }"
+    :data-comment="comment.id"
+    :aria-current="highlighted || undefined"
+  >
+    <div class="top">
+      <AuthorLine :author="comment.author" :written-at="comment.createdAt">
+        <AppBadge v-if="isByAsker" tone="neutral">{{ t('author') }}</AppBadge>
+        <AppBadge v-if="isAccepted">{{ t('accepted') }}</AppBadge>
+        <AppBadge v-if="comment.status === 'hidden'" tone="warning">{{ t('hidden') }}</AppBadge>
+      </AuthorLine>
+      <CommentMenu :comment :post />
+    </div>
+    <div class="text">
+      <CommentQuote v-if="needsQuote" class="quote" :answered="comment.replyTo" />
+      <LinkedText :text="comment.body" />
+    </div>
+    <div class="actions">
+      <template v-if="isOpen">
+        <button type="button" class="pressable" @click="$emit('reply')">{{ t('reply') }}</button>
+        <button
+          v-if="canAccept"
+          type="button"
+          class="pressable"
+          :class="{ accept: !isAccepted }"
+          @click="toggleAcceptance().catch(showError)"
+        >
+          {{ t(isAccepted ? 'withdraw' : 'accept') }}
+        </button>
+      </template>
+    </div>
+  </article>
+</template>
+
+<style scoped lang="scss">
+$avatar-column: 36px;
+
+.comment {
+  padding-inline: var(--gutter) 4px;
+}
+
+.nested {
+  padding-inline-start: calc(var(--gutter) + #{$avatar-column});
+}
+
+.highlighted {
+  background: var(--color-accent-soft);
+  box-shadow: inset 3px 0 var(--color-accent);
+}
+
+.top {
+  display: flex;
+  justify-content: space-between;
+  min-height: var(--target);
+}
+
+.text {
+  margin-top: -4px;
+  padding-inline: $avatar-column 12px;
+}
+
+.quote {
+  margin-bottom: 2px;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  min-height: 12px;
+  padding-inline-start: $avatar-column - 8px;
+
+  button {
+    min-width: var(--target);
+    min-height: var(--target);
+    padding-inline: 8px;
+    border-radius: var(--radius-control);
+    color: var(--color-muted);
+    font-size: var(--text-detail);
+    font-weight: 600;
+  }
+
+  .accept {
+    color: var(--color-accent);
+  }
+}
+</style>

@@ -1,0 +1,45 @@
+<script setup lang="ts">
+import { ellipsisHorizontal, trashOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import type { Comment } from '#contract/schemas/comments'
+import type { Post } from '#contract/schemas/posts'
+import { deleteComment } from '@/api/comments'
+import { viewerId } from '@/api/session'
+import { authorName } from '@/utils/format/names'
+import { t } from '@/utils/i18n/messages/comments'
+import { common } from '@/utils/i18n/messages/common'
+import { confirmAction, showActions, showError, showToast, type Action } from '../base/feedback'
+import IconButton from '../base/IconButton.vue'
+
+const { comment } = defineProps<{ comment: Comment; post: Post }>()
+
+async function confirmDeletion() {
+  const question = { title: t('deleteQuestion'), confirmLabel: common('delete'), destructive: true }
+  if (!(await confirmAction(question))) return
+  await deleteComment(comment)
+  await showToast(t('deleted'))
+}
+
+const actions = computed<Action[]>(() =>
+  comment.authorId === viewerId.value
+    ? [{ label: common('delete'), icon: trashOutline, destructive: true, run: confirmDeletion }]
+    : [],
+)
+</script>
+
+<template>
+  <IconButton
+    v-if="actions.length"
+    class="comment-menu"
+    :icon="ellipsisHorizontal"
+    :label="t('menu', { name: authorName(comment.author) })"
+    @click="showActions(actions).catch(showError)"
+  />
+</template>
+
+<style scoped lang="scss">
+.comment-menu {
+  color: var(--color-muted);
+  font-size: 18px;
+}
+</style>

@@ -1,0 +1,27 @@
+<script setup lang="ts">
+import type { Comment } from '#contract/schemas/comments'
+import { authorName } from '@/utils/format/names'
+import { t } from '@/utils/i18n/messages/comments'
+
+defineProps<{ answered: Comment['replyTo'] }>()
+</script>
+
+<template>
+  <p class="quote detail clamp">
+    <template v-if="answered">
+      <strong>{{ authorName(answered.author) }}</strong> {{ answered.excerpt }}
+    </template>
+    <template v-else>{{ t('replyToGone') }}</template>
+  </p>
+</template>
+
+<style scoped lang="scss">
+.quote {
+  padding-inline-start: 8px;
+  border-inline-start: 2px solid var(--color-line);
+}
+
+strong {
+  font-weight: 600;
+}
+</style>

@@ -1,0 +1,81 @@
+import { computed, ref, watch } from 'vue'
+import { TEXT_LIMITS } from '#contract/limits'
+import type { Comment } from '#contract/schemas/comments'
+import { checkText, cleanText } from '#contract/text'
+import { commentsChanged, sendComment } from '@/api/comments'
+import { useDraft } from '@/api/drafts'
+import { errorMessage, hasCode } from '@/api/errors'
+import { newIdempotencyKey } from '@/api/idempotency'
+import { t } from '@/utils/i18n/messages/comments'
+import { problemMessage } from '@/utils/i18n/problemMessage'
+
+interface CommentDraft {
+  body: string
+  replyTo: Pick<Comment, 'id' | 'author'> | null
+  idempotencyKey: string
+}
+
+/** The comment that is being written under a post. Only the server's yes clears it. */
+export function useCommentDraft(postId: string) {
+  const { draft, save } = useDraft<CommentDraft>(`comment.${postId}`, {
+    start: () => ({ body: '', replyTo: null, idempotencyKey: newIdempotencyKey() }),
+    isUntouched: ({ body }) => !body,
+  })
+  const isSending = ref(false)
+  const failure = ref<string>()
+  const dismissFailure = () => (failure.value = undefined)
+  watch(() => draft.value.body, dismissFailure)
+
+  const body = computed(() => cleanText(draft.value.body))
+  const problem = computed(() => checkText(body.value, TEXT_LIMITS.comment))
+  const error = computed(() =>
+    problem.value && problem.value.code !== 'required'
+      ? problemMessage(problem.value)
+      : failure.value,
+  )
+
+  /** What was typed while the comment was on its way begins the next one. */
+  function clearSent(sent: string) {
+    const typed = draft.value.body
+    draft.value = {
+      body: typed.startsWith(sent) ? typed.slice(sent.length).trimStart() : typed,
+      replyTo: null,
+      idempotencyKey: newIdempotencyKey(),
+    }
+  }
+
+  /** Gives the message for a failure, and readies the draft so that sending again can work. */
+  function recoverFrom(error: unknown): string | undefined {
+    if (hasCode(error, 'sign_in_required', 'account_changed')) return undefined
+    if (hasCode(error, 'already_saved', 'reply_target_gone', 'not_found', 'post_hidden')) {
+      draft.value.idempotencyKey = newIdempotencyKey()
+      commentsChanged(postId)
+    }
+    if (hasCode(error, 'reply_target_gone')) {
+      draft.value.replyTo = null
+      return t('replyTargetGone')
+    }
+    return hasCode(error, 'already_saved') ? t('alreadySaved') : errorMessage(error)
+  }
+
+  async function send(): Promise<Comment | undefined> {
+    if (isSending.value || problem.value) return undefined
+    const { body: typed, replyTo, idempotencyKey } = draft.value
+    isSending.value = true
+    dismissFailure()
+    try {
+      const input = { postId, body: body.value, replyToId: replyTo?.id }
+      const comment = await sendComment(input, idempotencyKey)
+      clearSent(typed)
+      return comment
+    } catch (error) {
+      failure.value = recoverFrom(error)
+      return undefined
+    } finally {
+      isSending.value = false
+      void save()
+    }
+  }
+
+  return { draft, body, isValid: computed(() => !problem.value), isSending, error, send }
+}
