@@ -32,15 +32,21 @@ async function fetchPost(id: string, signal: AbortSignal) {
   return answer
 }
 
+export function postQuery(id: string) {
+  return {
+    queryKey: postKey(id),
+    queryFn: ({ signal }: { signal: AbortSignal }) => fetchPost(id, signal),
+    meta: { offline: true },
+  }
+}
+
 /** A post or article for its own screen. Until it arrives, `post` is its row from any list. */
 export function usePost(id: string) {
   const query = useQuery({
-    queryKey: postKey(id),
-    queryFn: ({ signal }) => fetchPost(id, signal),
+    ...postQuery(id),
     staleTime: 0,
     // Signing in changes the key, and the reader should come back to the screen as it was.
     placeholderData: keepPreviousData,
-    meta: { offline: true },
   })
 
   const row = shallowRef(findCachedPost(id))

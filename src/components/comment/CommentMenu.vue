@@ -10,8 +10,12 @@ import { t } from '@/utils/i18n/messages/comments'
 import { common } from '@/utils/i18n/messages/common'
 import { confirmAction, showActions, showError, showToast, type Action } from '../base/feedback'
 import IconButton from '../base/IconButton.vue'
+import { useGoBack } from '../base/useGoBack'
+import { useModerationActions } from '../moderation/useModerationActions'
 
-const { comment } = defineProps<{ comment: Comment; post: Post }>()
+const { comment, post } = defineProps<{ comment: Comment; post: Post }>()
+
+const { commentActions } = useModerationActions(useGoBack('boards'))
 
 async function confirmDeletion() {
   const question = { title: t('deleteQuestion'), confirmLabel: common('delete'), destructive: true }
@@ -23,7 +27,7 @@ async function confirmDeletion() {
 const actions = computed<Action[]>(() =>
   comment.authorId === viewerId.value
     ? [{ label: common('delete'), icon: trashOutline, destructive: true, run: confirmDeletion }]
-    : [],
+    : commentActions(comment, post),
 )
 </script>
 

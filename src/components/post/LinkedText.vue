@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import { splitAtLinks } from '@/utils/format/links'
+import { splitAtLinks } from '#contract/links'
 
 defineProps<{ text: string }>()
 </script>

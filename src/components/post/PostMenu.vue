@@ -11,11 +11,13 @@ import { routeTo } from '@/utils/routes'
 import { confirmAction, showActions, showError, showToast, type Action } from '../base/feedback'
 import IconButton from '../base/IconButton.vue'
 import { useGoBack } from '../base/useGoBack'
+import { useModerationActions } from '../moderation/useModerationActions'
 
 const { post } = defineProps<{ post: Post }>()
 
 const router = useRouter()
 const goBack = useGoBack('boards')
+const { postActions } = useModerationActions(goBack)
 
 async function confirmDeletion() {
   const isConfirmed = await confirmAction({
@@ -45,7 +47,10 @@ function authorActions(): Action[] {
   return post.status === 'hidden' ? [remove] : [edit, remove]
 }
 
-const actions = computed(() => (post.authorId === viewerId.value ? authorActions() : []))
+const actions = computed(() => [
+  ...(post.authorId === viewerId.value ? authorActions() : []),
+  ...postActions(post),
+])
 </script>
 
 <template>

@@ -1,0 +1,112 @@
+<script setup lang="ts">
+import { computed, nextTick, useTemplateRef } from 'vue'
+import { TEXT_LIMITS } from '#contract/limits'
+import { t } from '@/utils/i18n/messages/composer'
+import TextField from '../base/TextField.vue'
+import AlreadyPostedNotice from './AlreadyPostedNotice.vue'
+import BoardField from './BoardField.vue'
+import HashtagField from './HashtagField.vue'
+import type { BoardChoice } from './postDraft'
+import ResumedDraftNotice from './ResumedDraftNotice.vue'
+import { useComposer, type ComposerSubject } from './useComposer'
+
+const { subject } = defineProps<{ subject: ComposerSubject }>()
+const emit = defineEmits<{ saved: [postId: string] }>()
+
+const {
+  draft,
+  isLoaded,
+  isResumed,
+  isSending,
+  earlierVersionId,
+  errorAt,
+  send,
+  renewKey,
+  discard,
+} = useComposer(subject)
+
+const form = useTemplateRef('form')
+const bodyField = useTemplateRef('bodyField')
+
+/** A post cannot move into or out of the inquiry board. */
+const boardChoices = computed<BoardChoice[]>(() => {
+  if (!subject.editing) return ['place', 'free', 'inquiry']
+  return subject.editing.boardType === 'inquiry' ? ['inquiry'] : ['place', 'free']
+})
+
+async function submit(overPostId?: string) {
+  const postId = await send(overPostId)
+  if (postId) return emit('saved', postId)
+  await nextTick()
+  const trouble = form.value?.querySelector<HTMLElement>('[aria-invalid="true"], [role="alert"]')
+  trouble?.focus({ preventScroll: true })
+  trouble?.scrollIntoView({ block: 'center' })
+}
+
+function postSeparately() {
+  renewKey()
+  return submit()
+}
+
+defineExpose({ submit, isSending, board: computed(() => draft.value.board) })
+</script>
+
+<template>
+  <fieldset v-if="isLoaded" ref="form" class="composer stack" :disabled="isSending">
+    <AlreadyPostedNotice
+      v-if="earlierVersionId"
+      :post-id="earlierVersionId"
+      @update="submit(earlierVersionId)"
+      @post-separately="postSeparately"
+    />
+    <ResumedDraftNotice v-else-if="isResumed" :editing="!!subject.editing" @discard="discard" />
+    <BoardField
+      v-model:board="draft.board"
+      v-model:place="draft.place"
+      :choices="boardChoices"
+      :error="errorAt('board')"
+    />
+    <TextField
+      v-model="draft.title"
+      :label="t('title')"
+      :placeholder="t(`titlePlaceholder.${draft.board}`)"
+      :max="TEXT_LIMITS.title.max"
+      :error="errorAt('title')"
+      autocomplete="off"
+      enterkeyhint="next"
+      @enter="bodyField?.focus()"
+    />
+    <TextField
+      ref="bodyField"
+      v-model="draft.body"
+      class="body"
+      multiline
+      :label="t('body')"
+      :placeholder="t(`bodyPlaceholder.${draft.board}`)"
+      :max="TEXT_LIMITS.body.max"
+      :error="errorAt('body')"
+    />
+    <HashtagField
+      v-model="draft.hashtags"
+      v-model:typed="draft.typedHashtag"
+      :error="errorAt('hashtags')"
+    />
+    <p class="detail draft-note">{{ t('draftNote') }}</p>
+  </fieldset>
+</template>
+
+<style scoped lang="scss">
+.composer {
+  --gap: 20px;
+
+  padding: 4px var(--gutter) 0;
+}
+
+.body {
+  --min-lines: 6;
+}
+
+.draft-note {
+  text-align: center;
+}
+</style>

@@ -1,0 +1,88 @@
+import { ref } from 'vue'
+import type { Post } from '#contract/schemas/posts'
+import { useDraft } from '@/api/drafts'
+import { ApiError, hasCode } from '@/api/errors'
+import { newIdempotencyKey } from '@/api/idempotency'
+import { invalidatePostLists } from '@/api/postCache'
+import { createPost, editPost } from '@/api/postWrites'
+import { showError } from '../base/feedback'
+import { blankDraft, contentOf, draftOf, toNewPost, type BoardChoice } from './postDraft'
+import { useDraftErrors } from './useDraftErrors'
+
+export type ComposerSubject =
+  { editing: Post } | { editing?: never; board: BoardChoice; title?: string }
+
+/** Each way in has its own draft, so that a private inquiry never turns up in a public post. */
+function useSubjectDraft(subject: ComposerSubject) {
+  const start = () =>
+    subject.editing ? draftOf(subject.editing) : blankDraft(subject.board, subject.title)
+  // In a new post, a choice of board with nothing written is not worth bringing back.
+  const substanceOf = subject.editing ? toNewPost : contentOf
+  const untouched = JSON.stringify(substanceOf(start()))
+  return useDraft(`post.${subject.editing ? subject.editing.id : subject.board}`, {
+    start,
+    isUntouched: (draft) => JSON.stringify(substanceOf(draft)) === untouched,
+  })
+}
+
+export function useComposer(subject: ComposerSubject) {
+  const { draft, isLoaded, isResumed, save, startOver, finish } = useSubjectDraft(subject)
+  const errors = useDraftErrors(draft)
+  const isSending = ref(false)
+  /** The post that an attempt made although its answer never came, before the text was changed. */
+  const earlierVersionId = ref<string>()
+
+  function renewKey() {
+    draft.value.idempotencyKey = newIdempotencyKey()
+    earlierVersionId.value = undefined
+  }
+
+  function explain(error: unknown) {
+    if (error instanceof ApiError && error.code === 'already_saved') {
+      earlierVersionId.value = String(error.details?.id)
+      void invalidatePostLists()
+      return
+    }
+    // The post that this key made has been deleted since; the next try must make a new one.
+    if (hasCode(error, 'not_found')) renewKey()
+    if (!errors.showAtField(error)) void showError(error)
+  }
+
+  /** Gives the post's id once the server has it. Until then the draft stays as it is. */
+  async function send(overPostId = subject.editing?.id): Promise<string | undefined> {
+    if (isSending.value || !errors.validate()) return undefined
+    isSending.value = true
+    try {
+      await save()
+      const input = toNewPost(draft.value)
+      const id = await (overPostId
+        ? editPost(overPostId, input)
+        : createPost(input, draft.value.idempotencyKey))
+      await finish()
+      return id
+    } catch (error) {
+      explain(error)
+      isSending.value = false
+      return undefined
+    }
+  }
+
+  function discard() {
+    startOver()
+    errors.reset()
+    earlierVersionId.value = undefined
+  }
+
+  const { errorAt } = errors
+  return {
+    draft,
+    isLoaded,
+    isResumed,
+    isSending,
+    earlierVersionId,
+    errorAt,
+    send,
+    renewKey,
+    discard,
+  }
+}
