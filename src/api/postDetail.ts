@@ -32,18 +32,12 @@ async function fetchPost(id: string, signal: AbortSignal) {
   return answer
 }
 
-export function postQuery(id: string) {
-  return {
-    queryKey: postKey(id),
-    queryFn: ({ signal }: { signal: AbortSignal }) => fetchPost(id, signal),
-    meta: { offline: true },
-  }
-}
-
 /** A post or article for its own screen. Until it arrives, `post` is its row from any list. */
 export function usePost(id: string) {
   const query = useQuery({
-    ...postQuery(id),
+    queryKey: postKey(id),
+    queryFn: ({ signal }) => fetchPost(id, signal),
+    meta: { offline: true },
     staleTime: 0,
     // Signing in changes the key, and the reader should come back to the screen as it was.
     placeholderData: keepPreviousData,

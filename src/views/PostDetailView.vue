@@ -17,6 +17,7 @@ import PostContent from '@/components/post/PostContent.vue'
 import PostDisclaimer from '@/components/post/PostDisclaimer.vue'
 import PostMenu from '@/components/post/PostMenu.vue'
 import PostUnavailable from '@/components/post/PostUnavailable.vue'
+import ShareButton from '@/components/share/ShareButton.vue'
 import { t } from '@/utils/i18n/messages/post'
 import { routeTo } from '@/utils/routes'
 
@@ -49,6 +50,12 @@ useLinkedComment(
 <template>
   <AppPage :title="post ? undefined : t('screen')" back-to="boards" plain>
     <template v-if="post" #actions>
+      <ShareButton
+        v-if="post.status === 'visible' && !isInquiry"
+        :id
+        kind="post"
+        :title="post.title"
+      />
       <PostMenu :post />
     </template>
 
