@@ -3,7 +3,15 @@ import { parseHashtags } from './hashtags'
 // Normalising Hangul too would split its syllables and rewrite ㅋㅋ.
 const NOT_HANGUL = /[^가-힣ㄱ-ㅣ ]+/g
 const IGNORED = /[\u0300-\u036f\p{Default_Ignorable_Code_Point}]/gu
-const PLAIN_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o', ß: 'ss', ς: 'σ', '’': "'" }
+const PLAIN_LETTERS: Record<string, string> = {
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  ς: 'σ',
+  '’': "'",
+}
 const WITHOUT_DECOMPOSITION = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 
 /**

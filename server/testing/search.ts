@@ -6,7 +6,8 @@ export async function startWithTitles(titles: (string | object)[] = [], settings
   await server.db.deleteFrom('posts').execute()
   const mina = await server.member('Mina')
   const posts = []
-  for (const title of titles) posts.push(await mina.ask(typeof title === 'string' ? { title } : title))
+  for (const title of titles)
+    posts.push(await mina.ask(typeof title === 'string' ? { title } : title))
 
   const search = async (q: string, params = {}, as = server.guest) =>
     titlesOf(await as.all(`/search?${new URLSearchParams({ q, ...params })}`))

@@ -43,7 +43,9 @@ export async function openAlgoliaIndex(settings: NonNullable<Config['algolia']>)
     async write(ids: string[], records: Map<string, AlgoliaRecord>) {
       const requests = ids.map((objectID): BatchRequest => {
         const body = records.get(objectID)
-        return body ? { action: 'updateObject', body } : { action: 'deleteObject', body: { objectID } }
+        return body
+          ? { action: 'updateObject', body }
+          : { action: 'deleteObject', body: { objectID } }
       })
       await explain(client.batch({ indexName, batchWriteParams: { requests } }))
     },

@@ -16,7 +16,11 @@ const fillJob = defineJob<{ after: number }>('fill the Algolia index')
 export async function setUpAlgolia({ config: { algolia }, write }: Platform): Promise<void> {
   if (!algolia) return
   await write(async (trx) => {
-    const unseen = await claimUnloaded(trx, [algolia], (it) => `algolia:${it.appId}:${it.indexName}`)
+    const unseen = await claimUnloaded(
+      trx,
+      [algolia],
+      (it) => `algolia:${it.appId}:${it.indexName}`,
+    )
     if (unseen.length > 0) await fillJob.enqueue(trx, { after: 0 })
   })
 }
@@ -37,14 +41,18 @@ export function algoliaJobs({ config, db, write }: Platform): JobHandler[] {
 export async function rebuildAlgoliaIndex({ config, db }: Platform): Promise<void> {
   if (!config.algolia) return
   const index = await openAlgoliaIndex(config.algolia)
-  for (let after: number | undefined = 0; after !== undefined; ) {
+  for (let after: number | undefined = 0; after !== undefined;) {
     after = await fillBatch(db, index, after)
   }
   let cursor: string | undefined
   do {
     const page = await index.browseIds(cursor)
     const wanted = await loadRecords(db, page.ids)
-    await sendPosts(db, index, page.ids.filter((id) => !wanted.has(id)))
+    await sendPosts(
+      db,
+      index,
+      page.ids.filter((id) => !wanted.has(id)),
+    )
     cursor = page.cursor
   } while (cursor)
 }
@@ -53,7 +61,11 @@ export async function rebuildAlgoliaIndex({ config, db }: Platform): Promise<voi
 async function fillBatch(db: Db, index: AlgoliaIndex, after: number) {
   if (after === 0) await index.configure()
   const posts = await sourcesAfter.all(db, { after, limit: POSTS_PER_REQUEST })
-  await sendPosts(db, index, posts.filter(isPublic).map(({ id }) => id))
+  await sendPosts(
+    db,
+    index,
+    posts.filter(isPublic).map(({ id }) => id),
+  )
   return posts.at(-1)?.seq
 }
 
@@ -66,7 +78,11 @@ async function sendPosts(db: Db, index: AlgoliaIndex, ids: string[]): Promise<vo
   const sent = await loadRecords(db, ids)
   await index.write(ids, sent)
   const current = await loadRecords(db, ids)
-  await sendPosts(db, index, ids.filter((id) => !isDeepStrictEqual(sent.get(id), current.get(id))))
+  await sendPosts(
+    db,
+    index,
+    ids.filter((id) => !isDeepStrictEqual(sent.get(id), current.get(id))),
+  )
 }
 
 async function loadRecords(db: Db, ids: string[]) {

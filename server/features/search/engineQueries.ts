@@ -24,8 +24,12 @@ const fts5 = {
 
   async replace(trx: Db, seqs: number[], rows: IndexRow[]) {
     // Rows that arrive in rising order are written as one segment.
-    const rising = rows.map(({ seq, tokens }) => ({ rowid: -seq, tokens })).sort((a, b) => a.rowid - b.rowid)
-    await sql`delete from "searchIndex" where rowid in (select -value from json_each(${seqs}))`.execute(trx)
+    const rising = rows
+      .map(({ seq, tokens }) => ({ rowid: -seq, tokens }))
+      .sort((a, b) => a.rowid - b.rowid)
+    await sql`delete from "searchIndex" where rowid in (select -value from json_each(${seqs}))`.execute(
+      trx,
+    )
     await sql`insert into "searchIndex" (rowid, tokens)
       select value ->> 'rowid', value ->> 'tokens' from json_each(${rising})`.execute(trx)
   },

@@ -25,7 +25,7 @@ export async function syncSearchIndex({ config }: Platform, trx: Db, seq: number
 export async function rebuildSearchIndex({ write }: Platform, { pauseMs = 0 } = {}) {
   const writeThenPause: Platform['write'] = (work) => write(work).finally(() => sleep(pauseMs))
   let count = 0
-  for (let after: number | undefined = 0; after !== undefined; ) {
+  for (let after: number | undefined = 0; after !== undefined;) {
     const batch = { after, limit: POSTS_PER_WRITE }
     const posts: SourcePost[] = await writeThenPause(async (trx) => {
       const sources = await sourcesAfter.all(trx, batch)
@@ -35,7 +35,7 @@ export async function rebuildSearchIndex({ write }: Platform, { pauseMs = 0 } = 
     count += posts.filter(isPublic).length
     after = posts.at(-1)?.seq
   }
-  for (let isDone = false; !isDone; ) {
+  for (let isDone = false; !isDone;) {
     ;({ isDone } = await writeThenPause((trx) => engineOf(trx).tidy(trx)))
   }
   return count
@@ -46,5 +46,9 @@ function indexPosts(trx: Db, posts: SourcePost[]): Promise<void> {
     seq: post.seq,
     tokens: tokensOf(toEntry(post), post.countryCode ?? post.feed),
   }))
-  return engineOf(trx).replace(trx, posts.map(({ seq }) => seq), rows)
+  return engineOf(trx).replace(
+    trx,
+    posts.map(({ seq }) => seq),
+    rows,
+  )
 }

@@ -58,7 +58,12 @@ test('nor does one typo', () =>
   ))
 
 test('two typos, another number and a place that nobody wrote about find nothing', async () => {
-  const { search } = await startWithTitles(['Airport bus', 'Flight KE123', '조용한 호텔', '발리 서핑'])
+  const { search } = await startWithTitles([
+    'Airport bus',
+    'Flight KE123',
+    '조용한 호텔',
+    '발리 서핑',
+  ])
 
   for (const query of ['aripotr', 'ke124', '조용환 호탤', '말리']) {
     expect(await search(query), query).toEqual([])
@@ -95,7 +100,9 @@ test('a city that an operator adds is known by both names within a minute', asyn
   const { search, platform, clock } = await startWithTitles(['도야마 설벽'])
   expect(await search('toyama')).toEqual([])
 
-  await platform.write((trx) => addCity(trx, { countryCode: 'JP', nameKo: '도야마', nameEn: 'Toyama' }))
+  await platform.write((trx) =>
+    addCity(trx, { countryCode: 'JP', nameKo: '도야마', nameEn: 'Toyama' }),
+  )
   clock.advance(MINUTE)
 
   expect(await search('toyama')).toEqual(['도야마 설벽'])
@@ -103,7 +110,10 @@ test('a city that an operator adds is known by both names within a minute', asyn
 
 test('다낭 sent as separate jamo is found by typing it, and the other way round', async () => {
   const apart = '\u1103\u1161\u1102\u1161\u11bc'
-  const { search } = await startWithTitles([{ title: apart }, { title: '바나힐', hashtags: [apart] }])
+  const { search } = await startWithTitles([
+    { title: apart },
+    { title: '바나힐', hashtags: [apart] },
+  ])
 
   expect(await search('다낭')).toEqual(['바나힐', '다낭'])
   expect(await search(apart)).toEqual(['바나힐', '다낭'])
@@ -127,16 +137,24 @@ test('punctuation and query syntax are searched as text', () =>
 
 test('no title that contains the query is missed', async () => {
   const piece = fc.oneof(
-    fc.constantFrom(...'오사카 에서 괌 ㅋ ㅏ ㄳ ＪＲ é đ Σ ß İ ﬁ ㈜ ｶ ﾞ 👨‍👩‍👧 la nha trang 3 " % _ \\'.split(' '), ' '),
+    fc.constantFrom(
+      ...'오사카 에서 괌 ㅋ ㅏ ㄳ ＪＲ é đ Σ ß İ ﬁ ㈜ ｶ ﾞ 👨‍👩‍👧 la nha trang 3 " % _ \\'.split(' '),
+      ' ',
+    ),
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 2 }),
   )
-  const anyTitle = fc.array(piece, { minLength: 2, maxLength: 12 }).map((all) => `${all.join('')}질문`)
+  const anyTitle = fc
+    .array(piece, { minLength: 2, maxLength: 12 })
+    .map((all) => `${all.join('')}질문`)
   const { posts, search } = await startWithTitles(fc.sample(anyTitle, { numRuns: 60, seed: 6 }))
 
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...posts), fc.nat(), fc.nat(12), async (post, at, length) => {
       const chars = [...post.title]
-      const query = chars.slice(at % chars.length).slice(0, length + 1).join('')
+      const query = chars
+        .slice(at % chars.length)
+        .slice(0, length + 1)
+        .join('')
       // A hash sign asks for a hashtag, and an accent or a joiner alone is nothing to look for.
       fc.pre(!/[#＃]/.test(query) && /[\p{L}\p{N}\p{P}\p{So}]/u.test(query))
       const containing = posts.map(({ title }) => title).filter((title) => title.includes(query))

@@ -40,7 +40,8 @@ interface Tier {
 /** Hashtags and whole words, and then the rest. */
 function tiersOf(terms: Term[]): Tier[] {
   const isWhole = (entry: Entry) => terms.every((term) => hasAsWholeWord(entry, term))
-  const isPart = (entry: Entry) => terms.every((term) => hasAnywhere(entry, term)) && !isWhole(entry)
+  const isPart = (entry: Entry) =>
+    terms.every((term) => hasAnywhere(entry, term)) && !isWhole(entry)
   const whole = { tokens: terms.map(asWholeWord), holds: isWhole }
   return terms.length > 0 ? [whole, { tokens: terms.map(anywhere), holds: isPart }] : [whole]
 }
@@ -50,7 +51,11 @@ export function readCandidates(
   tokens: TokenQuery,
   window: { before: number; limit: number },
 ) {
-  return candidatePosts.all(db, { ...viewerValues(viewer), ...window, match: toMatchText(db, tokens) })
+  return candidatePosts.all(db, {
+    ...viewerValues(viewer),
+    ...window,
+    match: toMatchText(db, tokens),
+  })
 }
 
 /** The index only proposes posts: each is checked against its own text. */

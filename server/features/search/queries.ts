@@ -14,7 +14,11 @@ const SEARCHABLE = ['posts.seq', 'posts.title', titleEn, 'posts.hashtags'] as co
 type CandidateParams = Params<ViewerValues & { match: string; before: number; limit: number }>
 
 function selectCandidates(db: Db, p: CandidateParams) {
-  return engineOf(db).selectMatches(db, p).select(SEARCHABLE).where(postIsListedFor(p)).limit(p.limit)
+  return engineOf(db)
+    .selectMatches(db, p)
+    .select(SEARCHABLE)
+    .where(postIsListedFor(p))
+    .limit(p.limit)
 }
 
 /** Newest first. */

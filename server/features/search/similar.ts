@@ -48,7 +48,8 @@ export async function findSimilarQuestions(
       const shared = terms.filter((term) => hasAnywhere(entry, term)).length
       if (shared === 0 || post.id === except) continue
       const solved = post.acceptedCommentId ? 1 : 0
-      const score = shared + solved * BONUS.solved + (post.countryCode === country ? BONUS.sameCountry : 0)
+      const score =
+        shared + solved * BONUS.solved + (post.countryCode === country ? BONUS.sameCountry : 0)
       found.set(post.seq, { seq: post.seq, solved, score })
     }
     if (found.size >= CANDIDATES_PER_STEP) break
@@ -72,6 +73,8 @@ function keyTerms(title: string, places: PlaceNames): Term[] {
 
 /** Posts with all of the terms, with any two, and with any one. */
 function narrowestFirst(terms: TokenQuery[]): TokenQuery[] {
-  const pairs = terms.slice(0, -1).map((term, index) => allOf([term, anyOf(terms.slice(index + 1))]))
+  const pairs = terms
+    .slice(0, -1)
+    .map((term, index) => allOf([term, anyOf(terms.slice(index + 1))]))
   return [allOf(terms), anyOf(pairs), anyOf(terms)].slice(Math.max(0, 3 - terms.length))
 }

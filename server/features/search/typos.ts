@@ -28,14 +28,21 @@ export async function findCorrections(searcher: Searcher, places: PlaceNames, wo
     amongTitles = correctionsIn(rows.map((row) => toEntry(row).text).join('\n'))
     if (amongTitles.length + amongPlaces.length > 0 || rows.length < limit) break
   }
-  return [...new Set([...amongTitles.slice(0, MAX_CORRECTIONS), ...amongPlaces.slice(0, MAX_CORRECTIONS)])]
+  return [
+    ...new Set([
+      ...amongTitles.slice(0, MAX_CORRECTIONS),
+      ...amongPlaces.slice(0, MAX_CORRECTIONS),
+    ]),
+  ]
 }
 
 /** One letter (in Korean, one jamo) is wrong, missing or extra, or two have changed places. */
 export function isOneSlipApart(typed: string, meant: string): boolean {
   const letters = disassemble(typed)
   const wanted = disassemble(meant)
-  return distance(letters, wanted) === 1 || (letters !== wanted && swapsOf(letters).includes(wanted))
+  return (
+    distance(letters, wanted) === 1 || (letters !== wanted && swapsOf(letters).includes(wanted))
+  )
 }
 
 function swapsOf(word: string): string[] {

@@ -18,7 +18,11 @@ export const AlgoliaSettings = z
     error: 'is given to every visitor, so it must be the search-only key',
   })
   .transform((env) => {
-    const { ALGOLIA_APP_ID: appId, ALGOLIA_ADMIN_KEY: adminKey, ALGOLIA_SEARCH_KEY: searchKey } = env
+    const {
+      ALGOLIA_APP_ID: appId,
+      ALGOLIA_ADMIN_KEY: adminKey,
+      ALGOLIA_SEARCH_KEY: searchKey,
+    } = env
     if (!appId || !adminKey || !searchKey) return { algolia: null }
     const url = env.ALGOLIA_URL ?? null
     return { algolia: { appId, adminKey, searchKey, indexName: env.ALGOLIA_INDEX, url } }

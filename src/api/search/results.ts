@@ -1,0 +1,35 @@
+import type { Page } from '#contract/schemas/common'
+import type { Post } from '#contract/schemas/posts'
+import type { SearchPage } from '#contract/schemas/search'
+import { isOnline } from '@/utils/device/network'
+import { api } from '../client'
+import { loadConfig } from '../config'
+import { postListKey } from '../postCache'
+import { usePagedQuery } from '../usePagedQuery'
+
+export interface SearchRequest {
+  q: string
+  /** A country's code, or `all`. */
+  scope: string
+}
+
+export type SearchHit = Post & Pick<SearchPage, 'highlights' | 'isApproximate'>
+
+/** Each request has its own cache entry, so a late answer cannot replace a newer one. */
+export function useSearchResults(request: () => SearchRequest) {
+  return usePagedQuery({
+    key: () => postListKey('search', request()),
+    async fetchPage(cursor, signal): Promise<Page<SearchHit>> {
+      const { items, nextCursor, ...match } = await search({ ...request(), cursor }, signal)
+      return { items: items.map((post) => ({ ...post, ...match })), nextCursor }
+    },
+  })
+}
+
+/** Asks Algolia when the server is set up with it, and otherwise the server itself. */
+async function search(request: SearchRequest & { cursor?: string }, signal: AbortSignal) {
+  const { algolia } = await loadConfig()
+  if (!algolia || !isOnline.value) return api.get<SearchPage>('/search', request, { signal })
+  const { searchAlgolia } = await import('./algolia')
+  return searchAlgolia(algolia, request, signal)
+}
