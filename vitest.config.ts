@@ -1,21 +1,25 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
-const onDatabase = (dialect: string) => ({
-  extends: true,
-  test: { name: dialect, include: ['server/**/*.test.ts'], env: { TEST_DIALECT: dialect } },
-})
-
-export default defineConfig({
+const project = (name: string, include: string) => ({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    name,
+    include: [include],
+    env: { TEST_DIALECT: name },
     testTimeout: 120_000,
     hookTimeout: 120_000,
     setupFiles: ['server/testing/seedProperties.ts'],
+  },
+})
+
+export default defineConfig({
+  test: {
+    globalSetup: ['server/testing/s3Setup.ts'],
     projects: [
-      { extends: true, test: { name: 'rules', include: ['{contract,content,src}/**/*.test.ts'] } },
-      onDatabase('sqlite'),
-      ...(process.env.TEST_DATABASE_URL ? [onDatabase('postgres')] : []),
+      project('rules', '{contract,content,src}/**/*.test.ts'),
+      project('sqlite', 'server/**/*.test.ts'),
+      ...(process.env.TEST_DATABASE_URL ? [project('postgres', 'server/**/*.test.ts')] : []),
     ],
   },
 })

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress'
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import { serializerCompiler as serializeChecked } from 'fastify-type-provider-zod'
 import { MAX_JSON_BYTES } from '#contract/limits'
@@ -6,6 +5,7 @@ import manifest from '../package.json' with { type: 'json' }
 import { FEATURES } from './features'
 import { identify } from './features/users/sessions'
 import { guardRoutes } from './platform/http/access'
+import { compressAnswers } from './platform/http/compression'
 import { sendError } from './platform/http/errorHandler'
 import { describeApi } from './platform/http/openApi'
 import type { Routes } from './platform/http/routes'
@@ -38,7 +38,7 @@ export async function buildApp(platform: Platform, options: AppOptions = {}) {
   if (config.logLevel === 'debug') logRequests(app)
 
   await secure(app, config)
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false })
+  await compressAnswers(app)
   await describeApi(app, manifest.version)
   await app.register((guarded) => mountFeatures(guarded, platform))
   await serveWebApp(app, options.webRoot)

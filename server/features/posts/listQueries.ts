@@ -1,5 +1,4 @@
 import { sql } from 'kysely'
-import type { PostSort } from '#contract/schemas/posts'
 import { AUTHOR_COLUMNS } from '#server/features/users/authors'
 import type { Flag } from '#server/platform/database/columns'
 import type { Db } from '#server/platform/database/database'
@@ -102,13 +101,14 @@ export interface BoardShape {
   feed: 'places' | 'free' | 'inquiry'
   /** The column that must equal `within`. */
   narrowBy: 'countryCode' | 'cityId' | 'authorId' | null
-  sort: PostSort
+  /** The likes order takes two runs: SQLite would scan all ties to seek by likes and key at once. */
+  run: 'newest' | 'equallyLiked' | 'lessLiked'
   unanswered: boolean
 }
 
 interface BoardValues extends Window {
   within: string
-  likesBelow: number
+  likes: number
   startedAt: string
 }
 
@@ -118,26 +118,24 @@ export const boardPosts = prepared((db, p: With<BoardValues>, shape: BoardShape)
   if (shape.narrowBy !== 'cityId') query = query.where('posts.feed', '=', sql.lit(shape.feed))
   if (shape.narrowBy) query = query.where(`posts.${shape.narrowBy}`, '=', p.within)
   if (shape.unanswered) query = query.where('posts.answerCount', '=', sql.lit(0))
-  if (shape.sort === 'new') {
+  if (shape.run === 'newest') {
     return query.where('posts.seq', '<', p.before).orderBy('posts.seq', 'desc')
   }
 
-  const isAfterCursor = (likes: string) =>
-    sql<boolean>`(${sql.ref(likes)}, posts.seq) < (${p.likesBelow}, ${p.before})`
-  return (
-    query
-      .where(isAfterCursor('posts.likeCount'))
-      // A post that lost a like since the first page may have been shown higher up already.
-      .where((eb) =>
-        eb.or([
-          eb('posts.unlikedAt', 'is', null),
-          eb('posts.unlikedAt', '<', p.startedAt),
-          isAfterCursor('posts.peakLikeCount'),
-        ]),
-      )
-      .orderBy('posts.likeCount', 'desc')
-      .orderBy('posts.seq', 'desc')
-  )
+  // A post that lost a like since the first page may have been shown higher up already.
+  query = query.where(sql<boolean>`(
+    posts."unlikedAt" is null or posts."unlikedAt" < ${p.startedAt}
+    or (posts."peakLikeCount", posts.seq) < (${p.likes}, ${p.before})
+  )`)
+  return shape.run === 'equallyLiked'
+    ? query
+        .where('posts.likeCount', '=', p.likes)
+        .where('posts.seq', '<', p.before)
+        .orderBy('posts.seq', 'desc')
+    : query
+        .where('posts.likeCount', '<', p.likes)
+        .orderBy('posts.likeCount', 'desc')
+        .orderBy('posts.seq', 'desc')
 })
 
 export const articleDetails = prepared((db, p: Params<{ seqs: number[] }>) =>

@@ -22,7 +22,10 @@ import {
 } from './listQueries'
 import { presentPosts } from './present'
 
+/** The last post's key and likes, and when the first page was read. */
 const BoardPosition = z.tuple([Seq, Seq, Instant])
+
+const RUNS = { new: ['newest'], likes: ['equallyLiked', 'lessLiked'] } as const
 
 export async function listBoard(
   platform: Platform,
@@ -31,16 +34,24 @@ export async function listBoard(
 ): Promise<Page<Post>> {
   const { sort, unanswered, limit, cursor } = query
   const { feed, narrowBy, within } = boardOf(viewer, query)
-  const [before, likesBelow, startedAt] = decodeCursor(BoardPosition, cursor) ?? [
+  const [before, likes, startedAt] = decodeCursor(BoardPosition, cursor) ?? [
     MAX_SEQ,
     MAX_SEQ,
     instant(platform.clock),
   ]
-  const rows = await boardPosts.all(
-    platform.db,
-    { ...viewerValues(viewer), within, before, likesBelow, startedAt, limit: limit + 1 },
-    { feed, narrowBy, sort, unanswered },
-  )
+  const values = { ...viewerValues(viewer), within, before, likes, startedAt }
+  const rows: PostRow[] = []
+  for (const run of RUNS[sort]) {
+    const wanted = limit + 1 - rows.length
+    if (wanted === 0) break
+    rows.push(
+      ...(await boardPosts.all(
+        platform.db,
+        { ...values, limit: wanted },
+        { feed, narrowBy, run, unanswered },
+      )),
+    )
+  }
   return presentPage(
     platform,
     toPage(rows, limit, (last) => [last.seq, last.likeCount, startedAt]),

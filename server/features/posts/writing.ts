@@ -18,7 +18,7 @@ import { insertPost, lockPostBySeq, lockPostSeenBy, updatePost, type LockedPost 
 
 export type { LockedPost }
 
-const EXCERPT_CHARS = 160
+const EXCERPT_CHARS = 100
 
 export function excerptOf(body: string): string {
   return truncateChars(body, EXCERPT_CHARS)

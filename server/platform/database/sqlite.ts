@@ -1,13 +1,12 @@
 import { createRequire } from 'node:module'
 import type BetterSqlite from 'better-sqlite3'
-import { Kysely, type SqliteDatabase } from 'kysely'
+import { Kysely } from 'kysely'
 import { CommandError } from '../errors'
 import type { Database } from './database'
 import { groupCommits } from './groupCommits'
 import { PortableSqliteDialect } from './sqliteDialect'
+import { withStatementCache } from './sqliteStatements'
 import type { Tables } from './tables'
-
-const MAX_CACHED_STATEMENTS = 500
 
 export function openSqlite(file: string): Database {
   const connection = connectSqlite(file)
@@ -38,22 +37,4 @@ export function connectSqlite(file: string, options?: BetterSqlite.Options): Bet
     )
   }
   return new Sqlite(file, options)
-}
-
-function withStatementCache(connection: BetterSqlite.Database): SqliteDatabase {
-  const statements = new Map<string, BetterSqlite.Statement>()
-  return {
-    prepare(sql) {
-      let statement = statements.get(sql)
-      if (!statement) {
-        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear()
-        statements.set(sql, (statement = connection.prepare(sql)))
-      }
-      return statement
-    },
-    close: () => void connection.close(),
-    get inTransaction() {
-      return connection.inTransaction
-    },
-  }
 }

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import type { FastifyInstance } from 'fastify'
+import helmet from 'helmet'
 import { SESSION_EXPIRED_HEADER } from '#contract/headers'
 import type { Config } from '../config/config'
 
@@ -10,7 +10,8 @@ const APPLE_SCRIPT_HOST = 'https://appleid.cdn-apple.com'
 
 export async function secure(app: FastifyInstance, { publicUrl, algolia, apple }: Config) {
   const searchHosts = algolia?.url ? [algolia.url] : ALGOLIA_HOSTS
-  await app.register(helmet, {
+  // Built once: Fastify's helmet plugin parses the policy again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...(apple ? [APPLE_SCRIPT_HOST] : [])],
@@ -29,6 +30,9 @@ export async function secure(app: FastifyInstance, { publicUrl, algolia, apple }
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
   })
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  )
   await app.register(cors, {
     origin: PHONE_APP_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
