@@ -1,0 +1,63 @@
+import { askMany, row, rows } from './support/boards'
+import { expect, test } from './support/test'
+
+const BUDGET_BYTES = 270_000
+
+const isFirstPage = (url: URL) => url.pathname === '/api/posts' && url.search === '?scope=all'
+
+test.use({ locale: 'ko-KR' })
+
+test.beforeEach(async ({ server }) => {
+  await askMany(await server.member('Mina'), 25, { hashtags: ['오사카', '공항'] })
+})
+
+test('a first visit to Home downloads at most 270 KB, and nothing on it shifts', async ({ page, context }) => {
+  const devTools = await context.newCDPSession(page)
+  let bytes = 0
+  devTools.on('Network.loadingFinished', ({ encodedDataLength }) => (bytes += encodedDataLength))
+  await devTools.send('Network.enable')
+  // The worker is registered last, once the app has fetched all that it fetches unasked.
+  const settled = page.waitForEvent('console', (message) => /Service Worker/.test(message.text()))
+
+  await page.goto('/')
+  await expect(rows(page)).toHaveCount(20)
+  await settled
+  await page.waitForLoadState('networkidle')
+
+  console.log(`First visit: ${Math.round(bytes / 1000)} KB`)
+  expect(bytes).toBeGreaterThan(BUDGET_BYTES / 10)
+  expect(bytes).toBeLessThanOrEqual(BUDGET_BYTES)
+  expect(await page.evaluate(layoutShifts)).toEqual([])
+})
+
+test('the posts are asked for, once, before the app’s code has arrived', async ({ page }) => {
+  const requests = []
+  page.on('request', (request) => isFirstPage(new URL(request.url())) && requests.push(request))
+  const answered = page.waitForResponse((response) => isFirstPage(new URL(response.url())))
+  await page.route('**/assets/app-*.js', (route) => answered.then(() => route.continue()))
+
+  await page.goto('/')
+  await expect(rows(page)).toHaveCount(20)
+  expect(requests).toHaveLength(1)
+})
+
+test('a tapped row shows its post without waiting for any request', async ({ page }) => {
+  const settled = page.waitForEvent('console', (message) => /Service Worker/.test(message.text()))
+  await page.goto('/')
+  await settled
+  await page.waitForLoadState('networkidle')
+  await page.route('**/*', () => undefined)
+
+  await row(page, 'Question 25').click()
+  await expect(page.getByRole('heading', { name: 'Question 25' })).toBeVisible()
+  await expect(page.getByText('처음 가는데 어디가 좋을까요?')).toBeVisible()
+})
+
+/** Runs in the page, and names the elements that have moved since it loaded. */
+function layoutShifts() {
+  const observer = new PerformanceObserver(() => undefined)
+  observer.observe({ type: 'layout-shift', buffered: true })
+  return observer
+    .takeRecords()
+    .flatMap(({ sources }) => sources.map(({ node }) => node?.outerHTML?.slice(0, 120)))
+}

@@ -1,0 +1,82 @@
+import { goBack, openTab, rowTitles } from './support/boards'
+import { expect, expectAccessible, signIn, test } from './support/test'
+
+/** Ends the browser's session on the server alone, as its expiry does. */
+async function expireSession(page, server) {
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('session')))
+  await server.guest.post('/auth/signout', {}, { authorization: `Bearer ${token}` })
+}
+
+test('a guest who wants to ask is led to sign-in, and Back returns to the board', async ({ page }) => {
+  await page.goto('/boards')
+  await page.getByRole('link', { name: 'Ask', exact: true }).click()
+  await expect(page).toHaveURL('/sign-in?next=/compose')
+
+  await goBack(page)
+  await expect(page).toHaveURL('/boards')
+})
+
+test('a member is kept out of the operator’s screens until the role is granted', async ({ page, server }) => {
+  await signIn(page, await server.member('Mina'))
+  await page.goto('/operator')
+  await expect(page).toHaveURL('/home')
+
+  await server.run('operator', 'grant', 'Mina')
+  await page.goto('/operator')
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Operator')
+})
+
+test('with an expired session Mina still browses, and signs in only to write', async ({ page, server }) => {
+  const mina = await server.member('Mina')
+  await mina.ask({ title: 'Rail pass' })
+  await signIn(page, mina, '/boards')
+  await expireSession(page, server)
+
+  await page.reload()
+  await expect(page.getByText('Your sign-in has expired.')).toBeVisible()
+  await expect(rowTitles(page)).toHaveText(['Rail pass'])
+  await expect(page).toHaveURL('/boards')
+
+  await page.getByRole('link', { name: 'Ask', exact: true }).click()
+  await expect(page).toHaveURL('/sign-in?next=/compose')
+})
+
+test('a session that expires on a members’ screen leads to sign-in', async ({ page, server }) => {
+  await signIn(page, await server.member('Mina'), '/my/bookmarks')
+  await expireSession(page, server)
+
+  await page.reload()
+  await expect(page).toHaveURL('/sign-in?next=/my/bookmarks')
+})
+
+test('each tab opens its own screen, wherever Mina has been in between', async ({ page, server }) => {
+  await signIn(page, await server.member('Mina'), '/my')
+  await page.getByRole('link', { name: 'Bookmarks' }).click()
+  await expect(page).toHaveURL('/my/bookmarks')
+  await goBack(page)
+
+  for (const tab of ['Boards', 'My', 'Benefits', 'Home', 'My']) {
+    await openTab(page, tab)
+    await expect(page).toHaveURL(`/${tab.toLowerCase()}`)
+  }
+})
+
+test('an unknown address says so and leads home', async ({ page }) => {
+  await page.goto('/no/such/screen')
+  await expect(page.getByText('Page not found')).toBeVisible()
+  await expectAccessible(page)
+
+  await page.getByRole('link', { name: 'Go to Home' }).click()
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+})
+
+test('a screen whose code cannot be fetched says so, and opens once the connection is back', async ({ page, context }) => {
+  await page.goto('/', { waitUntil: 'networkidle' })
+  await context.setOffline(true)
+  await page.getByRole('link', { name: 'Search' }).click()
+  await expect(page.locator('ion-toast')).toContainText('You are offline')
+
+  await context.setOffline(false)
+  await page.getByRole('link', { name: 'Search' }).click()
+  await expect(page.getByRole('searchbox')).toBeVisible()
+})
