@@ -46,7 +46,10 @@ test('세부 finds the city under 필리핀, and one tap chooses both', async ({
   await page.getByRole('searchbox').fill('세부')
   await expect(options(page).first()).toHaveText('필리핀')
 
-  await page.getByRole('group', { name: '필리핀의 도시' }).getByRole('button', { name: '세부' }).click()
+  await page
+    .getByRole('group', { name: '필리핀의 도시' })
+    .getByRole('button', { name: '세부' })
+    .click()
   await expect(page.getByRole('heading', { name: '세부, 무엇이 궁금하세요?' })).toBeVisible()
   await expect(page.getByRole('link', { name: '필리핀, 나라 바꾸기' })).toBeVisible()
 })

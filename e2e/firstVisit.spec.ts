@@ -11,7 +11,10 @@ test.beforeEach(async ({ server }) => {
   await askMany(await server.member('Mina'), 25, { hashtags: ['오사카', '공항'] })
 })
 
-test('a first visit to Home downloads at most 270 KB, and nothing on it shifts', async ({ page, context }) => {
+test('a first visit to Home downloads at most 270 KB, and nothing on it shifts', async ({
+  page,
+  context,
+}) => {
   const devTools = await context.newCDPSession(page)
   let bytes = 0
   devTools.on('Network.loadingFinished', ({ encodedDataLength }) => (bytes += encodedDataLength))

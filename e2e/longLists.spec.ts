@@ -1,14 +1,28 @@
-import { askMany, goBack, pullToRefresh, row, rows, rowTitles, screen, scrollTo, scrollToRow } from './support/boards'
+import {
+  askMany,
+  goBack,
+  pullToRefresh,
+  row,
+  rows,
+  rowTitles,
+  screen,
+  scrollTo,
+  scrollToRow,
+} from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
-const countdown = (from: number) => Array.from({ length: from }, (_, index) => `Question ${from - index}`)
+const countdown = (from: number) =>
+  Array.from({ length: from }, (_, index) => `Question ${from - index}`)
 
 const isLaterPage = (url: URL) => url.pathname === '/api/posts' && url.searchParams.has('cursor')
 
 test.describe('on a screen tall enough to hold every loaded row', () => {
   test.use({ viewport: { width: 390, height: 1200 } })
 
-  test('all 45 posts show once, though three more arrive between pages', async ({ page, server }) => {
+  test('all 45 posts show once, though three more arrive between pages', async ({
+    page,
+    server,
+  }) => {
     const mina = await server.member('Mina')
     await askMany(mina, 45)
     await page.goto('/boards')
@@ -37,7 +51,10 @@ test.describe('on a screen tall enough to hold every loaded row', () => {
   })
 })
 
-test('Joon likes row 47 and comes back to it, in place and with its new count', async ({ page, server }) => {
+test('Joon likes row 47 and comes back to it, in place and with its new count', async ({
+  page,
+  server,
+}) => {
   const [mina, joon] = await server.members('Mina', 'Joon')
   await askMany(mina, 70)
   await signIn(page, joon, '/boards')
@@ -53,7 +70,10 @@ test('Joon likes row 47 and comes back to it, in place and with its new count', 
   await expect.poll(() => row47.boundingBox()).toEqual(place)
 })
 
-test('after 1,000 rows the page holds no more than 100, and the first ones come back', async ({ page, server }) => {
+test('after 1,000 rows the page holds no more than 100, and the first ones come back', async ({
+  page,
+  server,
+}) => {
   await askMany(await server.member('Mina'), 1000)
   await page.goto('/boards')
 
@@ -66,7 +86,9 @@ test('after 1,000 rows the page holds no more than 100, and the first ones come 
 
 test('a failed page keeps the rows above it and can be tried again', async ({ page, server }) => {
   await askMany(await server.member('Mina'), 25)
-  await page.route(isLaterPage, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }), { times: 1 })
+  await page.route(isLaterPage, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }), {
+    times: 1,
+  })
   await page.goto('/boards')
   await scrollToRow(page, 'Question 6')
   await expect(screen(page).getByText('The service is unavailable for a moment.')).toBeVisible()

@@ -7,7 +7,9 @@ async function expireSession(page, server) {
   await server.guest.post('/auth/signout', {}, { authorization: `Bearer ${token}` })
 }
 
-test('a guest who wants to ask is led to sign-in, and Back returns to the board', async ({ page }) => {
+test('a guest who wants to ask is led to sign-in, and Back returns to the board', async ({
+  page,
+}) => {
   await page.goto('/boards')
   await page.getByRole('link', { name: 'Ask', exact: true }).click()
   await expect(page).toHaveURL('/sign-in?next=/compose')
@@ -16,7 +18,10 @@ test('a guest who wants to ask is led to sign-in, and Back returns to the board'
   await expect(page).toHaveURL('/boards')
 })
 
-test('a member is kept out of the operator’s screens until the role is granted', async ({ page, server }) => {
+test('a member is kept out of the operator’s screens until the role is granted', async ({
+  page,
+  server,
+}) => {
   await signIn(page, await server.member('Mina'))
   await page.goto('/operator')
   await expect(page).toHaveURL('/home')
@@ -26,7 +31,10 @@ test('a member is kept out of the operator’s screens until the role is granted
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Operator')
 })
 
-test('with an expired session Mina still browses, and signs in only to write', async ({ page, server }) => {
+test('with an expired session Mina still browses, and signs in only to write', async ({
+  page,
+  server,
+}) => {
   const mina = await server.member('Mina')
   await mina.ask({ title: 'Rail pass' })
   await signIn(page, mina, '/boards')
@@ -49,7 +57,10 @@ test('a session that expires on a members’ screen leads to sign-in', async ({ 
   await expect(page).toHaveURL('/sign-in?next=/my/bookmarks')
 })
 
-test('each tab opens its own screen, wherever Mina has been in between', async ({ page, server }) => {
+test('each tab opens its own screen, wherever Mina has been in between', async ({
+  page,
+  server,
+}) => {
   await signIn(page, await server.member('Mina'), '/my')
   await page.getByRole('link', { name: 'Bookmarks' }).click()
   await expect(page).toHaveURL('/my/bookmarks')
@@ -70,7 +81,10 @@ test('an unknown address says so and leads home', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
 })
 
-test('a screen whose code cannot be fetched says so, and opens once the connection is back', async ({ page, context }) => {
+test('a screen whose code cannot be fetched says so, and opens once the connection is back', async ({
+  page,
+  context,
+}) => {
   await page.goto('/', { waitUntil: 'networkidle' })
   await context.setOffline(true)
   await page.getByRole('link', { name: 'Search' }).click()

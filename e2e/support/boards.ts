@@ -4,7 +4,8 @@ import { expect } from './test'
 export const screen = (page) => page.getByRole('main')
 
 export const rows = (page) => screen(page).getByRole('listitem')
-export const row = (page, title) => rows(page).filter({ has: page.getByText(title, { exact: true }) })
+export const row = (page, title) =>
+  rows(page).filter({ has: page.getByText(title, { exact: true }) })
 export const rowTitles = (page) => rows(page).locator('.title')
 
 export async function openTab(page, name) {
@@ -32,7 +33,8 @@ export async function openPicker(page) {
 export async function chooseCountry(page, country, place = `All of ${country}`) {
   await openPicker(page)
   await page.getByRole('button', { name: country, exact: true }).click()
-  if (country !== 'All countries') await page.getByRole('button', { name: place, exact: true }).click()
+  if (country !== 'All countries')
+    await page.getByRole('button', { name: place, exact: true }).click()
   await expect(page.getByRole('searchbox')).toHaveCount(0)
 }
 

@@ -31,17 +31,19 @@ const route = useRoute()
   <IonPage>
     <IonTabs>
       <IonRouterOutlet />
-      <IonTabBar slot="bottom">
-        <IonTabButton
-          v-for="{ name, icon, selectedIcon } in TABS"
-          :key="name"
-          :tab="name"
-          :href="ROUTE_PATHS[name]"
-        >
-          <IonIcon :icon="route.name === name ? selectedIcon : icon" aria-hidden="true" />
-          <span>{{ t(`tabs.${name}`) }}</span>
-        </IonTabButton>
-      </IonTabBar>
+      <nav slot="bottom">
+        <IonTabBar>
+          <IonTabButton
+            v-for="{ name, icon, selectedIcon } in TABS"
+            :key="name"
+            :tab="name"
+            :href="ROUTE_PATHS[name]"
+          >
+            <IonIcon :icon="route.name === name ? selectedIcon : icon" aria-hidden="true" />
+            <span>{{ t(`tabs.${name}`) }}</span>
+          </IonTabButton>
+        </IonTabBar>
+      </nav>
     </IonTabs>
   </IonPage>
 </template>
