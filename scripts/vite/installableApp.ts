@@ -8,15 +8,13 @@ const SERVER_PATHS = [
   /^\/(emergency|terms|privacy|contact|credits|child-safety|delete-account)\/?(\?|$)/,
 ]
 
-const LARGE_SCRIPT_BYTES = 300_000
+/** The photo and video codecs and the camera dialog serve only uploads, which need a connection. */
+const FOR_UPLOADS = ['**/*.worker-*', '**/heic-to*', '**/pwa-*']
+
 const LARGE_FLAG_BYTES = 10_000
 
-/** The photo and video codecs and the camera dialog serve only uploads, which need a connection. */
-function isWorthPrecaching({ url, size }: { url: string; size: number }) {
-  if (url.startsWith('flags/')) return size < LARGE_FLAG_BYTES
-  if (url.startsWith('assets/app-')) return true
-  return size < LARGE_SCRIPT_BYTES && !url.startsWith('assets/pwa-')
-}
+const isWorthPrecaching = ({ url, size }: { url: string; size: number }) =>
+  !url.startsWith('flags/') || size < LARGE_FLAG_BYTES
 
 export function installableApp() {
   const popularFlags = countries
@@ -44,7 +42,7 @@ export function installableApp() {
     },
     workbox: {
       globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,css}', ...popularFlags],
-      maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+      globIgnores: FOR_UPLOADS,
       manifestTransforms: [(entries) => ({ manifest: entries.filter(isWorthPrecaching) })],
       navigateFallbackDenylist: SERVER_PATHS,
       runtimeCaching: [

@@ -1,8 +1,10 @@
 <script setup lang="ts">
 import { useBoard } from '@/api/postLists'
 import { currentScope, scopeBoard } from '@/api/scope'
+import PinnedArticles from '@/components/article/PinnedArticles.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import SectionTitle from '@/components/base/SectionTitle.vue'
+import EmergencyCard from '@/components/emergency/EmergencyCard.vue'
 import HeaderActions from '@/components/navigation/HeaderActions.vue'
 import ScopeBanner from '@/components/place/ScopeBanner.vue'
 import ScopeButton from '@/components/place/ScopeButton.vue'
@@ -20,6 +22,8 @@ const latest = useBoard(() => scopeBoard(currentScope.value))
     <template #actions><HeaderActions /></template>
     <div class="stack home">
       <ScopeBanner />
+      <EmergencyCard />
+      <PinnedArticles :country-code="currentScope.countryCode" />
       <section>
         <SectionTitle :title="t('latest')" />
         <PostList

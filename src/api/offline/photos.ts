@@ -15,10 +15,10 @@ export const photoFolder = (owner: string) => `${folderOf(owner)}/photos`
 export const photoPath = (postId: string, url: string) =>
   `${photoFolder(viewerId.value)}/${postId}${photoName(url)}.jpg`
 
-/** Photos, thumbnails and video posters. Videos are too large to keep. */
+/** What rows and the carousel show. Videos and full-size photos are too large to keep. */
 export function photoUrls({ media }: Pick<Post, 'media'>): string[] {
   return media
-    .flatMap(({ kind, url, thumbUrl }) => (kind === 'image' ? [thumbUrl, url] : [thumbUrl]))
+    .flatMap(({ thumbUrl, previewUrl }) => [thumbUrl, previewUrl])
     .filter((url) => url !== null)
 }
 
