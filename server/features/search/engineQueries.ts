@@ -12,7 +12,7 @@ export interface IndexRow {
 const PAGES_PER_MERGE = 200
 
 const fts5 = {
-  operators: { all: ' AND ', any: ' OR ' },
+  operators: { all: ' AND ', any: ' OR ', except: ' NOT ' },
 
   selectMatches: (db: Db, p: Params<{ match: string; before: number }>) =>
     db
@@ -46,7 +46,7 @@ const fts5 = {
 }
 
 const gin: typeof fts5 = {
-  operators: { all: ' & ', any: ' | ' },
+  operators: { all: ' & ', any: ' | ', except: ' & !' },
 
   selectMatches: (db, p) =>
     db

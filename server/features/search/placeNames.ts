@@ -61,7 +61,10 @@ export class PlaceNames {
       names.flatMap((name) => {
         const wholeOnly = /[a-z]/.test(name.text) || this.isPartOfForeignName(name, countryCode)
         // Da Nang is written Danang too.
-        return [{ ...name, wholeOnly }, spell(name.text, wholeOnly)]
+        return [
+          { ...name, wholeOnly },
+          { ...spell(name.text), wholeOnly },
+        ]
       }),
     )
     return [...new Map(spellings.map((spelling) => [spelling.words.join(), spelling])).values()]

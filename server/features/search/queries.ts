@@ -1,9 +1,11 @@
-import { sql } from 'kysely'
+import { sql, type Compilable } from 'kysely'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
+import type { Viewer } from '#server/platform/viewer'
 import { postIsListedFor } from '#server/visibility/posts'
-import type { ViewerValues } from '#server/visibility/viewerParams'
-import { engineOf } from './engineQueries'
+import { viewerValues, type ViewerValues } from '#server/visibility/viewerParams'
+import { engineOf, toMatchText } from './engineQueries'
+import type { TokenQuery } from './tokens'
 
 const titleEn = sql<string | null>`case when posts.feed = 'articles'
   then (select "titleEn" from articles where articles."postSeq" = posts.seq)
@@ -11,22 +13,36 @@ end`.as('titleEn')
 
 const SEARCHABLE = ['posts.seq', 'posts.title', titleEn, 'posts.hashtags'] as const
 
-type CandidateParams = Params<ViewerValues & { match: string; before: number; limit: number }>
-
-function selectCandidates(db: Db, p: CandidateParams) {
-  return engineOf(db)
-    .selectMatches(db, p)
-    .select(SEARCHABLE)
-    .where(postIsListedFor(p))
-    .limit(p.limit)
+export interface Searcher {
+  db: Db
+  viewer: Viewer
 }
 
-/** Newest first. */
-export const candidatePosts = prepared(selectCandidates)
+export interface Window {
+  before: number
+  limit: number
+}
 
-export const candidateQuestions = prepared((db, p: CandidateParams) =>
-  selectCandidates(db, p)
-    .select(['posts.id', 'posts.countryCode', 'posts.acceptedCommentId'])
+type MatchParams = Params<ViewerValues & Window & { match: string }>
+
+/** Reads, newest first, the posts that the tokens pick and the viewer may list. */
+function matchQuery<Row>(select: (matches: ReturnType<typeof selectMatches>) => Compilable<Row>) {
+  const query = prepared((db, p: MatchParams) => select(selectMatches(db, p)))
+  return ({ db, viewer }: Searcher, tokens: TokenQuery, window: Window) =>
+    query.all(db, { ...viewerValues(viewer), ...window, match: toMatchText(db, tokens) })
+}
+
+function selectMatches(db: Db, p: MatchParams) {
+  return engineOf(db).selectMatches(db, p).where(postIsListedFor(p)).limit(p.limit)
+}
+
+export const selectSeqs = matchQuery((matches) => matches.select('posts.seq'))
+
+export const selectTexts = matchQuery((matches) => matches.select(SEARCHABLE))
+
+export const selectQuestions = matchQuery((matches) =>
+  matches
+    .select([...SEARCHABLE, 'posts.id', 'posts.countryCode', 'posts.acceptedCommentId'])
     .where('posts.feed', '<>', 'articles'),
 )
 

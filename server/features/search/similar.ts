@@ -3,18 +3,16 @@ import { fold } from '#contract/search'
 import { MAX_SEQ } from '#server/platform/paging'
 import type { Platform } from '#server/platform/platform'
 import type { Viewer } from '#server/platform/viewer'
-import { viewerValues } from '#server/visibility/viewerParams'
 import { stemOf } from './endings'
-import { toMatchText } from './engineQueries'
 import { toEntry, wordsOf } from './entries'
 import { loadPlaceNames, type PlaceNames } from './placeNames'
-import { candidateQuestions } from './queries'
+import { selectQuestions } from './queries'
 import { anywhere, hasAnywhere, type Term } from './terms'
 import { allOf, anyOf, type TokenQuery } from './tokens'
 
 const MAX_SHOWN = 3
 const MAX_TERMS = 5
-const CANDIDATES_PER_STEP = 50
+const NEWEST = { before: MAX_SEQ, limit: 50 }
 
 /** In shared words: what being solved, and being about the same country, is worth. */
 const BONUS = { solved: 1.5, sameCountry: 0.75 }
@@ -37,13 +35,11 @@ export async function findSimilarQuestions(
   viewer: Viewer,
   { title, country, except }: SimilarQuery,
 ): Promise<number[]> {
-  const { db } = platform
   const terms = keyTerms(title, await loadPlaceNames(platform))
   const found = new Map<number, { seq: number; solved: number; score: number }>()
 
   for (const tokens of narrowestFirst(terms.map(anywhere))) {
-    const window = { match: toMatchText(db, tokens), before: MAX_SEQ, limit: CANDIDATES_PER_STEP }
-    for (const post of await candidateQuestions.all(db, { ...viewerValues(viewer), ...window })) {
+    for (const post of await selectQuestions({ db: platform.db, viewer }, tokens, NEWEST)) {
       const entry = toEntry(post)
       const shared = terms.filter((term) => hasAnywhere(entry, term)).length
       if (shared === 0 || post.id === except) continue
@@ -52,7 +48,7 @@ export async function findSimilarQuestions(
         shared + solved * BONUS.solved + (post.countryCode === country ? BONUS.sameCountry : 0)
       found.set(post.seq, { seq: post.seq, solved, score })
     }
-    if (found.size >= CANDIDATES_PER_STEP) break
+    if (found.size >= NEWEST.limit) break
   }
 
   return [...found.values()]

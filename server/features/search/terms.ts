@@ -8,36 +8,35 @@ export interface Spelling {
   words: string[]
   /** It would be found inside too many unrelated words, as LA is in "island". */
   wholeOnly: boolean
+  /** Picks the posts that have it as a word. */
+  whole: TokenQuery
 }
 
 /** One thing asked for, in any of its spellings. The first is the one that was typed. */
 export type Term = Spelling[]
 
-export function spell(text: string, wholeOnly = false): Spelling {
+export function spell(text: string): Spelling {
   const folded = fold(text)
-  return { text: withoutSpaces(folded), words: wordsOf(folded), wholeOnly }
+  const words = wordsOf(folded)
+  // JR패스 is two words, which must also stand together.
+  const joined = folded.split(' ').filter((part) => wordsOf(part).length > 1)
+  const whole = allOf([...words.map(wordToken), ...joined.map(containing)])
+  return { text: withoutSpaces(folded), words, wholeOnly: false, whole }
 }
-
-const wholeWords = ({ words }: Spelling) => allOf(words.map(wordToken))
 
 export function asWholeWord(term: Term): TokenQuery {
-  return anyOf(term.map(wholeWords))
+  return anyOf(term.map(({ whole }) => whole))
 }
 
+/** Proposes posts for `hasAnywhere` to check. */
 export function anywhere(term: Term): TokenQuery {
-  return anyOf(term.map((it) => (it.wholeOnly ? wholeWords(it) : containing(it.text))))
-}
-
-function hasWhole(entry: Entry, { text, words }: Spelling): boolean {
-  if (!entry.unspaced.includes(text)) return false
-  const entryWords = wordsOf(entry.text)
-  return words.every((word) => entryWords.includes(word))
-}
-
-export function hasAsWholeWord(entry: Entry, term: Term): boolean {
-  return term.some((spelling) => hasWhole(entry, spelling))
+  return anyOf(term.map(({ text, whole, wholeOnly }) => (wholeOnly ? whole : containing(text))))
 }
 
 export function hasAnywhere(entry: Entry, term: Term): boolean {
-  return term.some((it) => (it.wholeOnly ? hasWhole(entry, it) : entry.unspaced.includes(it.text)))
+  const isWord = (word: string) => wordsOf(entry.text).includes(word)
+  return term.some(
+    ({ text, words, wholeOnly }) =>
+      entry.unspaced.includes(text) && (!wholeOnly || words.every(isWord)),
+  )
 }

@@ -3,8 +3,8 @@ import { distance } from 'fastest-levenshtein'
 import { withoutSpaces } from '#contract/search'
 import { MAX_SEQ } from '#server/platform/paging'
 import { toEntry } from './entries'
-import { readCandidates, type Searcher } from './matching'
 import type { PlaceNames } from './placeNames'
+import { selectTexts, type Searcher } from './queries'
 import { allOf, anyOf, containing, type TokenQuery } from './tokens'
 
 /** Shorter words have too many neighbours, and a number that differs is another number. */
@@ -24,7 +24,7 @@ export async function findCorrections(searcher: Searcher, places: PlaceNames, wo
   const amongPlaces = correctionsIn(places.listing).filter((name) => places.has(name))
   let amongTitles: string[] = []
   for (const limit of SAMPLE_SIZES) {
-    const rows = await readCandidates(searcher, intactParts(word), { before: MAX_SEQ, limit })
+    const rows = await selectTexts(searcher, intactParts(word), { before: MAX_SEQ, limit })
     amongTitles = correctionsIn(rows.map((row) => toEntry(row).text).join('\n'))
     if (amongTitles.length + amongPlaces.length > 0 || rows.length < limit) break
   }
