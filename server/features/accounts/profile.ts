@@ -2,6 +2,8 @@ import type { ProfileChanges, Session, User } from '#contract/schemas/accounts'
 import type { Role } from '#contract/schemas/users'
 import { comparisonKey } from '#contract/text'
 import { refuseBannedWords } from '#server/features/bannedWords/service'
+import { claimAvatar } from '#server/features/media/service'
+import { logAction } from '#server/features/operatorLog/service'
 import { startSession } from '#server/features/users/sessions'
 import { flag } from '#server/platform/database/columns'
 import type { Db } from '#server/platform/database/database'
@@ -45,7 +47,9 @@ export function changeProfile(
   return platform.write(async (trx) => {
     const user = found(await lockUser(trx, id))
     if (nickname !== undefined && nickname !== user.nickname) await claimNickname(trx, id, nickname)
+    if (avatarMediaId !== undefined) await claimAvatar(trx, id, avatarMediaId)
     await updateUser(trx, id, {
+      avatarMediaId,
       notifyComments: flag(notifyComments ?? !!user.notifyComments),
       language,
     })
@@ -66,10 +70,14 @@ export async function claimNickname(trx: Db, userId: string, nickname: string): 
 }
 
 /** Gives the nickname as it is spelled, or nothing when no member has it. */
-export function changeRole({ write }: Platform, nickname: string, role: Role) {
-  return write(async (trx) => {
+export function changeRole(platform: Platform, nickname: string, role: Role) {
+  return platform.write(async (trx) => {
     const user = await findByNickname(trx, comparisonKey(nickname))
-    if (user) await updateUser(trx, user.id, { role })
+    if (user && user.role !== role) {
+      await updateUser(trx, user.id, { role })
+      const action = role === 'operator' ? 'operator_granted' : 'operator_revoked'
+      await logAction(platform, trx, { action, operatorId: null, memberId: user.id })
+    }
     return user?.nickname
   })
 }

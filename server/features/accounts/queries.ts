@@ -46,7 +46,7 @@ export function lockUser(trx: Db, id: string) {
 export function findByNickname(db: Db, nicknameKey: string) {
   return db
     .selectFrom('users')
-    .select(['id', 'nickname'])
+    .select(['id', 'nickname', 'role'])
     .where('nicknameKey', '=', nicknameKey)
     .executeTakeFirst()
 }

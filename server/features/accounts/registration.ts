@@ -24,6 +24,10 @@ export function requireAge({ clock }: Platform, birthYear: number): void {
   if (problem) throw new Refusal(problem.code, { field: 'birthYear', details: problem.details })
 }
 
+export async function refuseBarred(platform: Platform, trx: Db, identity: Identity): Promise<void> {
+  if (await isBarred(trx, identityHash(platform, identity))) throw new Refusal('sign_up_barred')
+}
+
 /** The one way in which an account comes to exist. */
 export async function register(
   platform: Platform,
@@ -32,17 +36,15 @@ export async function register(
   { nickname, birthYear, language }: Registration,
 ): Promise<Session> {
   requireAge(platform, birthYear)
-  const field = identity.provider === 'email' ? 'email' : undefined
   const userId = randomUUID()
   const createdAt = instant(platform.clock)
   await insertUser(trx, { id: userId, nickname, birthYear, language, createdAt })
   if (!(await insertIdentity(trx, { ...identity, userId }))) {
-    throw new Refusal(field ? 'email_taken' : 'sign_in_expired', { field })
+    const isEmail = identity.provider === 'email'
+    throw isEmail ? new Refusal('email_taken', { field: 'email' }) : new Refusal('sign_in_expired')
   }
   // Checked after the insert, which waits for a deletion of this identity that is under way.
-  if (await isBarred(trx, identityHash(platform, identity))) {
-    throw new Refusal('sign_up_barred', { field })
-  }
+  await refuseBarred(platform, trx, identity)
   await claimNickname(trx, userId, nickname)
   return openSession(platform, trx, userId)
 }

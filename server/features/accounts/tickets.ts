@@ -1,21 +1,32 @@
+import { createCipheriv, createDecipheriv, createHmac } from 'node:crypto'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import type { Platform } from '#server/platform/platform'
 import { randomToken, sha256 } from '#server/platform/secrets'
 
-/** A kind of secret that works once, for a while, and for one purpose. Only its hash is stored. */
+const CIPHER = 'aes-256-ctr'
+/** Each key encrypts one payload, so the counter can always start at zero. */
+const COUNTER = Buffer.alloc(16)
+
+/**
+ * A kind of secret that works once, for a while, and for one purpose. The secret is not stored and
+ * is the key to the payload, so the server holds nothing readable of someone who has yet to consent.
+ */
 export function defineTicket<Payload>(purpose: string, lifetimeMs: number) {
   const idOf = (secret: string) => sha256(`${purpose}\n${secret}`)
+  const keyOf = (secret: string) => createHmac('sha256', secret).update(purpose).digest()
+
   return {
     /** A ticket with an owner ends with `revokeTickets`. */
     async issue({ clock }: Platform, trx: Db, payload: Payload, ownerId?: string) {
       const secret = randomToken()
+      const sealed = createCipheriv(CIPHER, keyOf(secret), COUNTER).update(JSON.stringify(payload))
       await trx
         .insertInto('tickets')
         .values({
           id: idOf(secret),
           userId: ownerId,
-          payload: JSON.stringify(payload),
+          payload: sealed.toString('base64url'),
           expiresAt: instant(clock, lifetimeMs),
         })
         .execute()
@@ -30,7 +41,9 @@ export function defineTicket<Payload>(purpose: string, lifetimeMs: number) {
         .where('expiresAt', '>', instant(clock))
         .returning('payload')
         .executeTakeFirst()
-      return ticket && (JSON.parse(ticket.payload) as Payload)
+      if (!ticket) return undefined
+      const decipher = createDecipheriv(CIPHER, keyOf(secret), COUNTER)
+      return JSON.parse(decipher.update(ticket.payload, 'base64url').toString()) as Payload
     },
   }
 }

@@ -58,28 +58,17 @@ const AppleSettings = z
     APPLE_BUNDLE_ID: z.string().default(APP_ID),
     APPLE_ISSUER: WebAddress.default('https://appleid.apple.com'),
   })
-  .transform((env, context) => {
-    // The team id alone is no mistake: links that open the app need it too.
-    const { APPLE_KEY_ID, APPLE_PRIVATE_KEY, APPLE_SERVICES_ID } = env
-    if (APPLE_KEY_ID ?? APPLE_PRIVATE_KEY ?? APPLE_SERVICES_ID) {
-      allOrNone(
-        'APPLE_KEY_ID',
-        'APPLE_PRIVATE_KEY',
-        'APPLE_SERVICES_ID',
-        'APPLE_TEAM_ID',
-      )(env, context)
-    }
-    return {
-      apple: whenComplete({
-        teamId: env.APPLE_TEAM_ID,
-        keyId: APPLE_KEY_ID,
-        privateKey: APPLE_PRIVATE_KEY,
-        servicesId: APPLE_SERVICES_ID,
-        bundleId: env.APPLE_BUNDLE_ID,
-        issuer: env.APPLE_ISSUER,
-      }),
-    }
-  })
+  .superRefine(allOrNone('APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY', 'APPLE_SERVICES_ID'))
+  .transform((env) => ({
+    apple: whenComplete({
+      teamId: env.APPLE_TEAM_ID,
+      keyId: env.APPLE_KEY_ID,
+      privateKey: env.APPLE_PRIVATE_KEY,
+      servicesId: env.APPLE_SERVICES_ID,
+      bundleId: env.APPLE_BUNDLE_ID,
+      issuer: env.APPLE_ISSUER,
+    }),
+  }))
 
 export const SocialSettings = z.intersection(KakaoSettings, GoogleSettings).and(AppleSettings)
 
