@@ -1,12 +1,19 @@
 <script setup lang="ts">
 import AppPage from '../base/AppPage.vue'
+import BackButton from '../base/BackButton.vue'
 
-defineProps<{ title: string; headline?: string; lead?: string }>()
+defineProps<{
+  title: string
+  headline?: string
+  lead?: string
+  /** Takes the place of going back in the history. */
+  onBack?: () => unknown
+}>()
 </script>
 
 <template>
   <AppPage :title plain padded>
-    <template v-if="$slots.start" #start><slot name="start" /></template>
+    <template v-if="onBack" #start><BackButton @click="onBack" /></template>
     <div class="column stack">
       <div v-if="headline">
         <h2>{{ headline }}</h2>

@@ -1,6 +1,7 @@
 import { useIonRouter } from '@ionic/vue'
 import { useRoute, useRouter } from 'vue-router'
 import { onWipe } from '@/api/session'
+import type { Arrival } from '@/api/socialSignIn'
 import { returnPath } from '@/utils/returnPath'
 import { routeTo, type RouteName } from '@/utils/routes'
 
@@ -30,5 +31,10 @@ export function useSignInFlow() {
     else ionRouter.navigate(destination, 'none', 'replace')
   }
 
-  return { next, show, finish }
+  function welcome(arrival: Arrival, destination = next) {
+    if (arrival === 'member') finish(destination)
+    else show('socialSignUp', destination)
+  }
+
+  return { next, show, finish, welcome }
 }

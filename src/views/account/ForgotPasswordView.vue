@@ -1,7 +1,57 @@
 <script setup lang="ts">
-import AppPage from '@/components/base/AppPage.vue'
+import { keyOutline, mailOpenOutline } from 'ionicons/icons'
+import { computed, ref, watchEffect } from 'vue'
+import { cleanEmail } from '#contract/accounts'
+import { requestPasswordReset } from '@/api/auth'
+import { useConfig } from '@/api/config'
+import AppForm from '@/components/base/AppForm.vue'
+import AccountPage from '@/components/account/AccountPage.vue'
+import EmailField from '@/components/account/EmailField.vue'
+import { emailRule } from '@/components/account/formRules'
+import { useForm } from '@/components/base/useForm'
+import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
+import AppButton from '@/components/base/AppButton.vue'
+import EmptyState from '@/components/base/EmptyState.vue'
+import { t } from '@/utils/i18n/messages/passwordReset'
+import { t as signInText } from '@/utils/i18n/messages/signIn'
+import { routeTo } from '@/utils/routes'
+
+const flow = useSignInFlow()
+const config = useConfig()
+const sendsNoMail = computed(() => config.value.publicUrl && !config.value.mail)
+const sentTo = ref<string>()
+
+const form = useForm({ email: typed.email }, { email: emailRule }, async ({ email }) => {
+  await requestPasswordReset(email)
+  sentTo.value = cleanEmail(email)
+})
+watchEffect(() => (typed.email = form.values.email))
 </script>
 
 <template>
-  <AppPage title="ForgotPassword" />
+  <AccountPage
+    :title="t('title')"
+    :headline="sendsNoMail || sentTo ? undefined : t('forgot')"
+    :lead="t('forgotLead')"
+    @back="flow.show('signIn')"
+  >
+    <EmptyState v-if="sendsNoMail" :icon="keyOutline" :title="t('noMail')" :hint="t('noMailHint')">
+      <AppButton :to="routeTo('legal', { page: 'contact' })">{{ t('contact') }}</AppButton>
+    </EmptyState>
+    <EmptyState
+      v-else-if="sentTo"
+      role="status"
+      :icon="mailOpenOutline"
+      :title="t('sent')"
+      :hint="t('sentHint', { email: sentTo })"
+    >
+      <div class="stack">
+        <AppButton @click="flow.show('signIn')">{{ signInText('backToSignIn') }}</AppButton>
+        <AppButton variant="text" small @click="sentTo = undefined">{{ t('sendAgain') }}</AppButton>
+      </div>
+    </EmptyState>
+    <AppForm v-else :form :action="t('send')">
+      <EmailField v-model="form.values.email" :error="form.errorAt('email')" />
+    </AppForm>
+  </AccountPage>
 </template>

@@ -1,12 +1,13 @@
 <script setup lang="ts">
 import { watchEffect } from 'vue'
-import { checkEmail, cleanEmail } from '#contract/accounts'
 import { signIn } from '@/api/auth'
-import AccountForm from '@/components/account/AccountForm.vue'
+import AppForm from '@/components/base/AppForm.vue'
 import AccountPage from '@/components/account/AccountPage.vue'
 import EmailField from '@/components/account/EmailField.vue'
 import PasswordField from '@/components/account/PasswordField.vue'
-import { useForm } from '@/components/account/useForm'
+import { emailRule } from '@/components/account/formRules'
+import SocialButtons from '@/components/account/SocialButtons.vue'
+import { useForm } from '@/components/base/useForm'
 import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
 import AppButton from '@/components/base/AppButton.vue'
 import { common } from '@/utils/i18n/messages/common'
@@ -16,7 +17,7 @@ const flow = useSignInFlow()
 const form = useForm(
   { email: typed.email, password: '' },
   {
-    email: (email) => checkEmail(cleanEmail(email)),
+    email: emailRule,
     password: (password) => (password ? undefined : { code: 'required' }),
   },
   async (credentials) => {
@@ -29,14 +30,14 @@ watchEffect(() => (typed.email = form.values.email))
 
 <template>
   <AccountPage :title="common('signIn')" :headline="t('headline')" :lead="t('lead')">
-    <AccountForm :form :action="common('signIn')">
+    <AppForm :form :action="common('signIn')">
       <EmailField v-model="form.values.email" :error="form.errorAt('email')" />
       <PasswordField
         v-model="form.values.password"
         :label="t('password')"
         :error="form.errorAt('password')"
       />
-    </AccountForm>
+    </AppForm>
     <div class="links">
       <AppButton variant="text" small @click="flow.show('forgotPassword')">
         {{ t('forgotPassword') }}
@@ -45,6 +46,7 @@ watchEffect(() => (typed.email = form.values.email))
         {{ t('signUpByEmail') }}
       </AppButton>
     </div>
+    <SocialButtons :next="flow.next" @arrive="flow.welcome" />
   </AccountPage>
 </template>
 

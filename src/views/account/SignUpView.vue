@@ -1,7 +1,45 @@
 <script setup lang="ts">
-import AppPage from '@/components/base/AppPage.vue'
+import { watchEffect } from 'vue'
+import { signUp } from '@/api/auth'
+import AppForm from '@/components/base/AppForm.vue'
+import AccountPage from '@/components/account/AccountPage.vue'
+import EmailField from '@/components/account/EmailField.vue'
+import {
+  BLANK_REGISTRATION,
+  emailRule,
+  newPasswordRule,
+  readRegistration,
+  REGISTRATION_RULES,
+} from '@/components/account/formRules'
+import PasswordField from '@/components/account/PasswordField.vue'
+import RegistrationFields from '@/components/account/RegistrationFields.vue'
+import { useForm } from '@/components/base/useForm'
+import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
+import { t } from '@/utils/i18n/messages/signIn'
+
+const flow = useSignInFlow()
+const form = useForm(
+  { email: typed.email, password: '', ...BLANK_REGISTRATION },
+  { email: emailRule, password: newPasswordRule, ...REGISTRATION_RULES },
+  async (values) => {
+    await signUp(readRegistration(values))
+    flow.finish()
+  },
+)
+watchEffect(() => (typed.email = form.values.email))
 </script>
 
 <template>
-  <AppPage title="SignUp" />
+  <AccountPage :title="t('signUpByEmail')" @back="flow.show('signIn')">
+    <AppForm :form :action="t('signUp')">
+      <EmailField v-model="form.values.email" :error="form.errorAt('email')" />
+      <PasswordField
+        v-model="form.values.password"
+        is-new
+        :label="t('password')"
+        :error="form.errorAt('password')"
+      />
+      <RegistrationFields :model-value="form.values" :error-at="form.errorAt" />
+    </AppForm>
+  </AccountPage>
 </template>

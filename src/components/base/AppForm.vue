@@ -1,8 +1,8 @@
 <script setup lang="ts">
 import { alertCircleOutline } from 'ionicons/icons'
 import { nextTick, useTemplateRef } from 'vue'
-import AppButton from '../base/AppButton.vue'
-import AppNotice from '../base/AppNotice.vue'
+import AppButton from './AppButton.vue'
+import AppNotice from './AppNotice.vue'
 import type { Submission } from './useForm'
 
 const { form } = defineProps<{ form: Submission; action: string; destructive?: boolean }>()
