@@ -22,6 +22,12 @@ export function benefitState(benefit: Validity & { active: boolean }, now: Date)
   return today < benefit.validFrom ? 'upcoming' : 'running'
 }
 
+/** A date field gives a real day or nothing, but lets the year run to six digits. */
+export function checkDay(day: string): Problem | undefined {
+  if (!day) return { code: 'required' }
+  return /^\d{4}-\d\d-\d\d$/.test(day) ? undefined : { code: 'invalid_input' }
+}
+
 export function checkValidity({ validFrom, validTo }: Validity): Problem | undefined {
   return validTo < validFrom ? { code: 'dates_reversed' } : undefined
 }

@@ -1,6 +1,5 @@
 // What operators do with articles and benefits.
 import { useQuery } from '@tanstack/vue-query'
-import { IDEMPOTENCY_HEADER } from '#contract/headers'
 import type { Benefit, NewBenefit } from '#contract/schemas/benefits'
 import type { Page } from '#contract/schemas/common'
 import type { NewArticle } from '#contract/schemas/newArticle'
@@ -9,6 +8,7 @@ import { HEADLINES_KEY } from './articleHeadlines'
 import { benefitsKey } from './benefits'
 import { api } from './client'
 import { ApiError } from './errors'
+import { sentOnce } from './idempotency'
 import { invalidatePostLists, postKey, postListKey, removePosts } from './postCache'
 import { invalidate, queryClient, viewerKey } from './queryClient'
 import { usePagedQuery } from './usePagedQuery'
@@ -22,7 +22,7 @@ export interface SaveTarget {
 async function save<Saved>(path: string, { id, key }: SaveTarget, body: object): Promise<Saved> {
   if (id) return api.put<Saved>(`${path}/${id}`, body)
   try {
-    return await api.post<Saved>(path, body, { headers: { [IDEMPOTENCY_HEADER]: key } })
+    return await api.post<Saved>(path, body, sentOnce(key))
   } catch (error) {
     // An earlier try arrived after all, and the form has changed since.
     if (!(error instanceof ApiError) || error.code !== 'already_saved') throw error

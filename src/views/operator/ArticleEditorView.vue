@@ -1,9 +1,19 @@
 <script setup lang="ts">
+import { useOriginalArticle } from '@/api/guideEditing'
+import ArticleForm from '@/components/article/ArticleForm.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import QueryState from '@/components/base/QueryState.vue'
+import { NEW_ITEM } from '@/components/editor/editorRules'
+import { t } from '@/utils/i18n/messages/guideEditing'
 
-defineProps<{ id: string }>()
+const { id } = defineProps<{ id: string }>()
+
+const isNew = id === NEW_ITEM
+const query = useOriginalArticle(isNew ? undefined : id)
 </script>
 
 <template>
-  <AppPage title="ArticleEditor" />
+  <AppPage :title="t(isNew ? 'newArticle' : 'editArticle')" back-to="operatorArticles" plain padded>
+    <QueryState v-slot="{ data }" :query><ArticleForm :post="data" /></QueryState>
+  </AppPage>
 </template>

@@ -1,9 +1,19 @@
 <script setup lang="ts">
+import { useOriginalBenefit } from '@/api/guideEditing'
+import BenefitForm from '@/components/benefit/BenefitForm.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import QueryState from '@/components/base/QueryState.vue'
+import { NEW_ITEM } from '@/components/editor/editorRules'
+import { t } from '@/utils/i18n/messages/guideEditing'
 
-defineProps<{ id: string }>()
+const { id } = defineProps<{ id: string }>()
+
+const isNew = id === NEW_ITEM
+const query = useOriginalBenefit(isNew ? undefined : id)
 </script>
 
 <template>
-  <AppPage title="BenefitEditor" />
+  <AppPage :title="t(isNew ? 'newBenefit' : 'editBenefit')" back-to="operatorBenefits" plain padded>
+    <QueryState v-slot="{ data }" :query><BenefitForm :benefit="data" /></QueryState>
+  </AppPage>
 </template>

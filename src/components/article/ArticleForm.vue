@@ -1,0 +1,92 @@
+<script setup lang="ts">
+import { ARTICLE_TOPICS, checkOptionalText } from '#contract/articles'
+import { checkHashtags, parseHashtags } from '#contract/hashtags'
+import { TEXT_LIMITS } from '#contract/limits'
+import type { Post } from '#contract/schemas/posts'
+import { deleteArticle, saveArticle } from '@/api/guideEditing'
+import { t } from '@/utils/i18n/messages/guideEditing'
+import CheckField from '../base/CheckField.vue'
+import FormField from '../base/FormField.vue'
+import TextField from '../base/TextField.vue'
+import CountryField from '../editor/CountryField.vue'
+import EditorForm from '../editor/EditorForm.vue'
+import { countryRule, textRule } from '../editor/editorRules'
+import { useEditor } from '../editor/useEditor'
+import ArticlePreview from './ArticlePreview.vue'
+
+const { post } = defineProps<{ post: Post | null }>()
+
+const { editor, values, errorAt } = useEditor({
+  list: 'operatorArticles',
+  id: post?.id,
+  original: {
+    countryCode: post?.countryCode ?? '',
+    topic: post?.article?.topic ?? 'general',
+    title: post?.title ?? '',
+    body: post?.body ?? '',
+    titleEn: post?.article?.titleEn ?? '',
+    bodyEn: post?.article?.bodyEn ?? '',
+    hashtags: post?.hashtags.map((tag) => `#${tag}`).join(' ') ?? '',
+    pinned: post?.article?.pinned ?? true,
+  },
+  rules: {
+    countryCode: countryRule,
+    title: textRule(TEXT_LIMITS.title),
+    body: textRule(TEXT_LIMITS.articleBody),
+    titleEn: textRule(TEXT_LIMITS.title, checkOptionalText),
+    bodyEn: textRule(TEXT_LIMITS.articleBody, checkOptionalText),
+    hashtags: (typed) => checkHashtags(parseHashtags(typed)),
+  },
+  save: (target, typed) =>
+    saveArticle(target, { ...typed, hashtags: parseHashtags(typed.hashtags) }),
+  remove: deleteArticle,
+})
+
+const field = (name: 'title' | 'body' | 'titleEn' | 'bodyEn' | 'hashtags') => ({
+  label: t(name),
+  error: errorAt(name),
+})
+const titleField = { max: TEXT_LIMITS.title.max }
+const bodyField = { max: TEXT_LIMITS.articleBody.max, multiline: true, class: 'long' }
+</script>
+
+<template>
+  <EditorForm :editor>
+    <CountryField v-model="values.countryCode" :error="errorAt('countryCode')" />
+    <FormField v-slot="{ control }" :label="t('topic')" :hint="t('topicHint')">
+      <select v-model="values.topic" v-bind="control">
+        <option v-for="topic in ARTICLE_TOPICS" :key="topic" :value="topic">
+          {{ t(`topics.${topic}`) }}
+        </option>
+      </select>
+    </FormField>
+    <TextField v-model="values.title" v-bind="{ ...field('title'), ...titleField }" />
+    <TextField
+      v-model="values.body"
+      v-bind="{ ...field('body'), ...bodyField }"
+      :hint="t('bodyHint')"
+    />
+    <TextField v-model="values.titleEn" v-bind="{ ...field('titleEn'), ...titleField }" lang="en" />
+    <TextField
+      v-model="values.bodyEn"
+      v-bind="{ ...field('bodyEn'), ...bodyField }"
+      :hint="t('englishHint')"
+      lang="en"
+    />
+    <TextField
+      v-model="values.hashtags"
+      v-bind="field('hashtags')"
+      :hint="t('hashtagsHint')"
+      autocapitalize="off"
+    />
+    <CheckField v-model="values.pinned">{{ t('pinned') }}</CheckField>
+    <ArticlePreview :values />
+  </EditorForm>
+</template>
+
+<style scoped lang="scss">
+:deep(.long) {
+  --min-lines: 6;
+  --max-lines: 14;
+}
+</style>

@@ -1,0 +1,96 @@
+<script setup lang="ts">
+import { BENEFIT_CATEGORIES, checkDay, checkDealLink, checkValidity } from '#contract/benefits'
+import { serviceDate } from '#contract/calendar'
+import { TEXT_LIMITS } from '#contract/limits'
+import type { Benefit, NewBenefit } from '#contract/schemas/benefits'
+import type { Problem } from '#contract/text'
+import { deleteBenefit, saveBenefit } from '@/api/guideEditing'
+import { t } from '@/utils/i18n/messages/guideEditing'
+import CheckField from '../base/CheckField.vue'
+import FormField from '../base/FormField.vue'
+import TextField from '../base/TextField.vue'
+import CountryField from '../editor/CountryField.vue'
+import EditorForm from '../editor/EditorForm.vue'
+import { countryRule, textRule } from '../editor/editorRules'
+import { useEditor } from '../editor/useEditor'
+import { benefitWords } from './benefitWords'
+
+const { benefit } = defineProps<{ benefit: Benefit | null }>()
+
+const { editor, values, errorAt } = useEditor<NewBenefit>({
+  list: 'operatorBenefits',
+  id: benefit?.id,
+  original: benefit ?? {
+    countryCode: '',
+    category: 'lodging',
+    partnerName: '',
+    description: '',
+    url: '',
+    validFrom: serviceDate(new Date()),
+    validTo: '',
+    active: true,
+  },
+  rules: {
+    countryCode: countryRule,
+    partnerName: textRule(TEXT_LIMITS.partnerName),
+    description: textRule(TEXT_LIMITS.dealText),
+    url: (typed) => checkDealLink(typed.trim()),
+    validFrom: checkDay,
+    validTo: (day): Problem | undefined => checkDay(day) ?? checkValidity(values),
+  },
+  save: saveBenefit,
+  remove: deleteBenefit,
+})
+
+const field = (name: 'partnerName' | 'description' | 'url' | 'validFrom' | 'validTo') => ({
+  label: t(name),
+  error: errorAt(name),
+})
+</script>
+
+<template>
+  <EditorForm :editor>
+    <CountryField v-model="values.countryCode" :error="errorAt('countryCode')" />
+    <FormField v-slot="{ control }" :label="t('category')">
+      <select v-model="values.category" v-bind="control">
+        <option v-for="category in BENEFIT_CATEGORIES" :key="category" :value="category">
+          {{ benefitWords.categories[category] }}
+        </option>
+      </select>
+    </FormField>
+    <TextField
+      v-model="values.partnerName"
+      v-bind="field('partnerName')"
+      :max="TEXT_LIMITS.partnerName.max"
+    />
+    <TextField
+      v-model="values.description"
+      v-bind="field('description')"
+      class="deal"
+      :max="TEXT_LIMITS.dealText.max"
+      multiline
+    />
+    <TextField
+      v-model="values.url"
+      v-bind="field('url')"
+      type="url"
+      placeholder="https://"
+      autocapitalize="off"
+    />
+    <TextField v-model="values.validFrom" v-bind="field('validFrom')" type="date" />
+    <TextField
+      v-model="values.validTo"
+      v-bind="field('validTo')"
+      :hint="t('datesHint')"
+      type="date"
+    />
+    <CheckField v-model="values.active">{{ t('active') }}</CheckField>
+  </EditorForm>
+</template>
+
+<style scoped lang="scss">
+:deep(.deal) {
+  --min-lines: 3;
+  --max-lines: 10;
+}
+</style>
