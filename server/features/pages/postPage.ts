@@ -1,4 +1,5 @@
 import { postText } from '#contract/articles'
+import { splitAtLinks } from '#contract/links'
 import { markdownSummary, renderMarkdown } from '#contract/markdown'
 import type { Comment } from '#contract/schemas/comments'
 import type { Media } from '#contract/schemas/media'
@@ -87,7 +88,10 @@ function answer(reader: Reader, comment: Comment, isAccepted: boolean): Html {
 }
 
 function memberText(text: string): Html {
-  return html`<p class="text">${text}</p>`
+  const parts = splitAtLinks(text).map(({ text: part, isLink }) =>
+    isLink ? html`<a href="${part}" rel="nofollow ugc noreferrer">${part}</a>` : part,
+  )
+  return html`<p class="text">${parts}</p>`
 }
 
 function picture({ kind, url, previewUrl, width, height }: Media, description: string): Html {
