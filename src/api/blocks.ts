@@ -1,10 +1,12 @@
-import type { InfiniteData } from '@tanstack/vue-query'
+import type { InfiniteData, QueryKey } from '@tanstack/vue-query'
 import type { BlockedUser } from '#contract/schemas/blocks'
-import type { CommentPage } from '#contract/schemas/comments'
+import type { Comment, CommentPage } from '#contract/schemas/comments'
 import type { Page } from '#contract/schemas/common'
 import { api } from './client'
+import { readViewerEntries, writeEntry } from './offline/store'
 import { removePosts } from './postCache'
-import { invalidate, queryClient, viewerKey } from './queryClient'
+import { isReadable, type PostAnswer } from './postDetail'
+import { editCached, invalidate, queryClient, viewerKey } from './queryClient'
 import { usePagedQuery } from './usePagedQuery'
 
 export function useBlockedUsers() {
@@ -14,24 +16,50 @@ export function useBlockedUsers() {
   })
 }
 
+/** Clears the screens and the device at once, so that the block holds if the connection drops. */
 export async function blockUser(userId: string): Promise<void> {
   await api.post('/blocks', { userId })
   removePosts((post) => post.authorId === userId && !post.isArticle)
-  queryClient.setQueriesData<InfiniteData<CommentPage>>(
-    { queryKey: viewerKey('comments') },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.filter(({ authorId }) => authorId !== userId),
-        })),
-      },
-  )
+  for (const [key, data] of queryClient.getQueriesData({ queryKey: viewerKey() })) {
+    const rest = withoutCommentsBy(userId, key, data)
+    if (rest) editCached(key, () => rest)
+  }
+  await Promise.allSettled([eraseStoredCommentsBy(userId)])
   void invalidate()
 }
 
 export async function unblockUser(userId: string): Promise<void> {
   await api.delete(`/blocks/${userId}`)
   await invalidate()
+}
+
+async function eraseStoredCommentsBy(userId: string) {
+  for (const { key, data, updatedAt } of await readViewerEntries()) {
+    const rest = withoutCommentsBy(userId, key, data)
+    if (rest) await writeEntry(key, rest, updatedAt)
+  }
+}
+
+/** Gives nothing for a cached answer that holds no comments, or that a block leaves as it is. */
+function withoutCommentsBy(userId: string, [, kind]: QueryKey, data: unknown) {
+  const isKept = ({ authorId }: Comment) => authorId !== userId
+  const unquote = (comment: Comment) =>
+    comment.replyTo?.author.id === userId ? { ...comment, replyTo: null } : comment
+  const filterPage = (page: CommentPage) => ({
+    ...page,
+    items: page.items.filter(isKept).map(unquote),
+  })
+
+  if (kind === 'comments' && data) {
+    const thread = data as InfiniteData<CommentPage>
+    return { ...thread, pages: thread.pages.map(filterPage) }
+  }
+  const post = kind === 'post' ? (data as PostAnswer | undefined) : undefined
+  if (!isReadable(post) || post.authorId === userId || post.boardType === 'inquiry') return
+  const { comments, acceptedComment: answer } = post
+  return {
+    ...post,
+    comments: filterPage(comments),
+    acceptedComment: answer && isKept(answer) ? unquote(answer) : null,
+  }
 }

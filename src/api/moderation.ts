@@ -12,6 +12,8 @@ export interface ModerationTarget {
 
 const pathOf = ({ targetType, id }: ModerationTarget) => `/${targetType}s/${id}`
 
+export const reloadOperatorLists = () => invalidate('operator')
+
 function reloadThread(postId: string) {
   void invalidate('post', postId)
   void invalidate('comments', postId)
@@ -24,9 +26,9 @@ export async function sendReport(target: ModerationTarget, reason: ReportReason)
 }
 
 export async function sendVerdict(target: ModerationTarget, status: Verdict): Promise<void> {
-  await api.patch(`${pathOf(target)}/status`, { status })
+  // After a refusal too: its author or another operator may have been quicker.
+  await api.patch(`${pathOf(target)}/status`, { status }).finally(reloadOperatorLists)
   if (status === 'deleted') removePosts((post) => post.id === target.id)
   reloadThread(target.postId)
   void invalidatePostLists()
-  await invalidate('operator')
 }

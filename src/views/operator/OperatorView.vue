@@ -1,7 +1,81 @@
 <script setup lang="ts">
+import {
+  bookOutline,
+  flagOutline,
+  listOutline,
+  locationOutline,
+  mailOutline,
+  peopleOutline,
+  pricetagOutline,
+  textOutline,
+} from 'ionicons/icons'
+import { errorMessage } from '@/api/errors'
+import { useWorkload } from '@/api/operator'
+import AppNotice from '@/components/base/AppNotice.vue'
 import AppPage from '@/components/base/AppPage.vue'
+import ListRow from '@/components/base/ListRow.vue'
+import ListSection from '@/components/base/ListSection.vue'
+import { useReloadOnEnter } from '@/components/operator/useReloadOnEnter'
+import WorkloadTile from '@/components/operator/WorkloadTile.vue'
+import { t } from '@/utils/i18n/messages/operator'
+import { t as log } from '@/utils/i18n/messages/operatorLog'
+import { routeTo } from '@/utils/routes'
+
+const { data: workload, error } = useWorkload()
+useReloadOnEnter()
 </script>
 
 <template>
-  <AppPage title="Operator" />
+  <AppPage :title="t('title')" back-to="my" padded>
+    <div class="stack">
+      <AppNotice v-if="error" tone="warning" role="status">{{ errorMessage(error) }}</AppNotice>
+      <div class="tiles">
+        <WorkloadTile
+          to="operatorQueue"
+          :icon="flagOutline"
+          :label="t('queue')"
+          :count="workload?.reported"
+          :note="workload ? t('hiddenCount', { count: workload.hidden }) : ''"
+        />
+        <WorkloadTile
+          to="operatorInquiries"
+          :icon="mailOutline"
+          :label="t('inquiries')"
+          :count="workload?.unansweredInquiries"
+          :note="t('awaitingAnswer')"
+        />
+      </div>
+      <ListSection :title="t('community')">
+        <ListRow
+          :icon="peopleOutline"
+          :label="t('members')"
+          :hint="t('membersHint')"
+          :to="routeTo('operatorMembers')"
+        />
+        <ListRow
+          :icon="textOutline"
+          :label="t('words.title')"
+          :to="routeTo('operatorBannedWords')"
+        />
+        <ListRow :icon="listOutline" :label="log('title')" :to="routeTo('operatorLog')" />
+      </ListSection>
+      <ListSection :title="t('content')">
+        <ListRow :icon="bookOutline" :label="t('articles')" :to="routeTo('operatorArticles')" />
+        <ListRow :icon="pricetagOutline" :label="t('benefits')" :to="routeTo('operatorBenefits')" />
+        <ListRow
+          :icon="locationOutline"
+          :label="t('cities.title')"
+          :to="routeTo('operatorCities')"
+        />
+      </ListSection>
+    </div>
+  </AppPage>
 </template>
+
+<style scoped lang="scss">
+.tiles {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+</style>

@@ -1,0 +1,51 @@
+<script setup lang="ts">
+import type { ActiveAccount } from '#contract/schemas/moderation'
+import { reinstateAccount } from '@/api/operator'
+import { t } from '@/utils/i18n/messages/review'
+import AppButton from '../base/AppButton.vue'
+import CheckField from '../base/CheckField.vue'
+import { perform } from '../moderation/perform'
+import AccountSummary from './AccountSummary.vue'
+
+const { member } = defineProps<{ member: ActiveAccount }>()
+const isChosen = defineModel<boolean>({ required: true })
+
+const reinstate = () =>
+  perform(() => reinstateAccount(member.id), t('reinstated', { name: member.nickname }))
+</script>
+
+<template>
+  <div class="member-row">
+    <fieldset :disabled="member.isOperator">
+      <CheckField v-model="isChosen">
+        <AccountSummary :account="member" />
+        <span class="detail">
+          {{ t('activity', { posts: member.postCount, comments: member.commentCount }) }}
+        </span>
+      </CheckField>
+    </fieldset>
+    <AppButton
+      v-if="member.isSuspended"
+      variant="secondary"
+      small
+      :aria-label="t('reinstateNamed', { name: member.nickname })"
+      @click="reinstate"
+    >
+      {{ t('reinstate') }}
+    </AppButton>
+  </div>
+</template>
+
+<style scoped lang="scss">
+.member-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  align-items: center;
+  padding: 10px var(--gutter);
+}
+
+fieldset {
+  flex: 1 1 10rem;
+}
+</style>
