@@ -4,7 +4,7 @@ import { TEXT_LIMITS } from '#contract/limits'
 import { checkText, cleanLine } from '#contract/text'
 import { banWord } from '@/api/operator'
 import { t } from '@/utils/i18n/messages/operator'
-import { useForm } from '../account/useForm'
+import { useForm } from '../base/useForm'
 import AppButton from '../base/AppButton.vue'
 import TextField from '../base/TextField.vue'
 

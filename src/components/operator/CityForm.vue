@@ -5,8 +5,8 @@ import { checkText, cleanLine } from '#contract/text'
 import { addCity, renameCity } from '@/api/operator'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/operator'
-import AccountForm from '../account/AccountForm.vue'
-import { useForm } from '../account/useForm'
+import AppForm from '../base/AppForm.vue'
+import { useForm } from '../base/useForm'
 import { showToast } from '../base/feedback'
 import TextField from '../base/TextField.vue'
 
@@ -29,7 +29,7 @@ const form = useForm(names, { nameKo: checkName, nameEn: checkName }, async (val
 </script>
 
 <template>
-  <AccountForm class="city-form" :form :action="common('save')">
+  <AppForm class="city-form" :form :action="common('save')">
     <TextField
       v-for="field in ['nameKo', 'nameEn'] as const"
       :key="field"
@@ -38,7 +38,7 @@ const form = useForm(names, { nameKo: checkName, nameEn: checkName }, async (val
       :error="form.errorAt(field)"
       autocomplete="off"
     />
-  </AccountForm>
+  </AppForm>
 </template>
 
 <style scoped lang="scss">
