@@ -10,6 +10,7 @@ const SHOWN = [
   'media.width',
   'media.height',
   'media.durationSec',
+  'media.frameRatio',
   'media.posterId',
 ] as const
 

@@ -16,9 +16,11 @@ import {
   type MediaRow,
 } from './queries'
 
-export type { MediaRow }
-
-export function presentMedia(platform: Platform, row: MediaRow, isPublic: boolean): Media {
+export function presentMedia(
+  platform: Platform,
+  row: Omit<MediaRow, 'frameRatio'> & Partial<MediaRow>,
+  isPublic: boolean,
+): Media {
   const { id, kind, width, height, durationSec, position } = row
   const query = isPublic ? '' : signFiles(platform, id)
   const hasPicture = kind === 'image' || row.posterId !== null
@@ -32,6 +34,7 @@ export function presentMedia(platform: Platform, row: MediaRow, isPublic: boolea
     height,
     durationSec,
     order: position,
+    frameRatio: row.frameRatio ?? width / height,
   }
 }
 
@@ -65,8 +68,9 @@ export async function setPostMedia(
   refuse(checkVideoCount(items.filter(({ kind }) => kind === 'video').length), 'mediaIds')
 
   await erasePostMedia(trx, post.seq, ids)
+  const frameRatio = Math.min(...items.map(({ width, height }) => width / height))
   for (const [position, id] of ids.entries()) {
-    await updateMedia(trx, id, { state: 'posted', postSeq: post.seq, position })
+    await updateMedia(trx, id, { state: 'posted', postSeq: post.seq, position, frameRatio })
   }
   return (items.find(({ kind }) => kind === 'image') ?? items[0])?.id ?? null
 }

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { checkFileSize, FileProblem, type Size } from '#contract/media'
 import type { Media, MediaKind, NewUpload } from '#contract/schemas/media'
+import { takeTurns } from '#contract/turns'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import { found, Refusal } from '#server/platform/errors'
@@ -40,10 +41,7 @@ const CLEANERS = {
 }
 
 /** One photo and one video are worked on at a time, which bounds memory under any load. */
-const turns: Record<MediaKind, Promise<unknown>> = {
-  image: Promise.resolve(),
-  video: Promise.resolve(),
-}
+const inTurn = { image: takeTurns(), video: takeTurns() }
 
 export async function openSlot(platform: Platform, ownerId: string, upload: NewUpload) {
   const { kind, contentType, size } = upload
@@ -105,9 +103,7 @@ async function* withinSizeLimit(kind: MediaKind, { bytes }: Upload) {
 }
 
 function clean(kind: MediaKind, path: string): Promise<CleanMedia> {
-  const work = turns[kind].then(() => CLEANERS[kind](path))
-  turns[kind] = work.catch(() => undefined)
-  return work.catch((error: unknown) => {
+  return inTurn[kind](() => CLEANERS[kind](path)).catch((error: unknown) => {
     if (error instanceof FileProblem) refuse(error.problem)
     throw error
   })

@@ -14,6 +14,7 @@ export async function up({ schema }: Schema) {
     .addColumn('width', 'integer', counter)
     .addColumn('height', 'integer', counter)
     .addColumn('durationSec', 'double precision')
+    .addColumn('frameRatio', 'double precision')
     .addColumn('posterId', 'text')
     .addColumn('createdAt', 'text', required)
     .execute()

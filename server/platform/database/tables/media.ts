@@ -16,6 +16,8 @@ export interface MediaTable {
   width: Generated<number>
   height: Generated<number>
   durationSec: number | null
+  /** Repeated on each item of a post, so that a list learns it from the cover alone. */
+  frameRatio: number | null
   posterId: string | null
   createdAt: string
 }

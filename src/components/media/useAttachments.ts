@@ -1,0 +1,75 @@
+import { computed, onScopeDispose, shallowRef, watch, type Ref } from 'vue'
+import { MEDIA_LIMITS } from '#contract/limits'
+import { checkMediaCount, checkVideoCount, FileProblem, rejectFile } from '#contract/media'
+import type { Media, MediaKind } from '#contract/schemas/media'
+import { pickPhotos, pickVideo } from '@/utils/device/pickers'
+import { attachFile, attachUploaded, type Attachment } from './attachment'
+
+const idsOf = (list: Media[]) => list.map(({ id }) => id).join()
+
+/** Keeps `finished` equal to the uploaded items in their order, whichever side changes. */
+export function useAttachments(finished: Ref<Media[]>) {
+  const items = shallowRef<Attachment[]>([])
+  /** Why the last choice, or part of it, was not taken. */
+  const refusal = shallowRef<unknown>()
+  const uploaded = computed(() => items.value.flatMap(({ media }) => media ?? []))
+
+  function replaceAll(list: Media[]) {
+    for (const { cancel } of items.value) cancel?.()
+    items.value = list.map(attachUploaded)
+  }
+
+  watch(
+    () => idsOf(finished.value),
+    (ids) => ids !== idsOf(uploaded.value) && replaceAll(finished.value),
+    { immediate: true },
+  )
+  watch(uploaded, (list) => {
+    if (idsOf(list) !== idsOf(finished.value)) finished.value = list
+  })
+  onScopeDispose(() => replaceAll([]))
+
+  function requireRoom(kind: MediaKind) {
+    rejectFile(checkMediaCount(items.value.length + 1))
+    const videos = items.value.filter((item) => item.kind === 'video')
+    if (kind === 'video') rejectFile(checkVideoCount(videos.length + 1))
+  }
+
+  async function add(kind: MediaKind) {
+    refusal.value = undefined
+    try {
+      requireRoom(kind)
+      const room = MEDIA_LIMITS.itemsPerPost - items.value.length
+      for (const file of await (kind === 'image' ? pickPhotos(room) : pickVideo())) {
+        requireRoom(kind)
+        const item = attachFile(kind, file)
+        items.value = [...items.value, item]
+        void start(item)
+      }
+    } catch (error) {
+      refusal.value = error
+    }
+  }
+
+  async function start(item: Attachment) {
+    await item.start?.()
+    // No retry can shorten a video, so it is turned away rather than left as a failed item.
+    if (item.error instanceof FileProblem && item.error.problem.code === 'video_too_long') {
+      remove(item)
+      refusal.value = item.error
+    }
+  }
+
+  function remove(item: Attachment) {
+    item.cancel?.()
+    items.value = items.value.filter((other) => other !== item)
+    refusal.value = undefined
+  }
+
+  function move(from: number, to: number) {
+    const moved = items.value[from]
+    if (moved) items.value = items.value.toSpliced(from, 1).toSpliced(to, 0, moved)
+  }
+
+  return { items, refusal, add, retry: start, remove, move }
+}

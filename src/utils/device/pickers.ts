@@ -1,0 +1,50 @@
+import { Camera } from '@capacitor/camera'
+import { isNative } from './platform'
+
+/** Reading is left until the file's turn, so that ten large photos are never in memory together. */
+export type PickedFile = () => Promise<Blob>
+
+/** Lets a 12 MP photo through untouched, and brings a 108 MP one within the limits. */
+const NATIVE_LONG_EDGE = 4096
+
+export class PhotoAccessDenied extends Error {}
+
+/** Empty when the user cancels. `limit` is ignored on the web and on older Android. */
+export async function pickPhotos(limit: number): Promise<PickedFile[]> {
+  // Not awaited: a browser opens its picker only straight from a tap.
+  if (!isNative) defineWebDialogs().catch(() => undefined)
+  try {
+    const size = { width: NATIVE_LONG_EDGE, height: NATIVE_LONG_EDGE }
+    const { photos } = await Camera.pickImages({ ...size, limit, quality: 92 })
+    return photos.map(
+      ({ webPath }) =>
+        () =>
+          fetch(webPath).then((response) => response.blob()),
+    )
+  } catch (error) {
+    // On all three platforms the plugin tells these apart only by their wording.
+    const reason = error instanceof Error ? error.message : ''
+    if (/cancel/i.test(reason)) return []
+    throw /denied/i.test(reason) ? new PhotoAccessDenied() : error
+  }
+}
+
+/** Empty when the user cancels. */
+export function pickVideo(): Promise<PickedFile[]> {
+  const input = document.createElement('input')
+  Object.assign(input, { type: 'file', accept: 'video/*', hidden: true })
+  // Safari reports no choice for an input that is outside the document.
+  document.body.append(input)
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? [], (file) => () => Promise.resolve(file)))
+      input.remove()
+    }
+    input.click()
+  })
+}
+
+async function defineWebDialogs() {
+  const { defineCustomElements } = await import('@ionic/pwa-elements/loader')
+  await defineCustomElements(window)
+}
