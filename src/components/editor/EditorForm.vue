@@ -2,7 +2,7 @@
 import { trashOutline } from 'ionicons/icons'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/guideEditing'
-import AccountForm from '../account/AccountForm.vue'
+import AppForm from '../base/AppForm.vue'
 import AppButton from '../base/AppButton.vue'
 import AppNotice from '../base/AppNotice.vue'
 import type { Editor } from './useEditor'
@@ -18,7 +18,7 @@ defineProps<{ editor: Editor }>()
         <AppButton variant="text" small @click="editor.startOver">{{ t('startOver') }}</AppButton>
       </div>
     </AppNotice>
-    <AccountForm :form="editor.form" :action="common('save')"><slot /></AccountForm>
+    <AppForm :form="editor.form" :action="common('save')"><slot /></AppForm>
     <AppButton
       v-if="editor.remove"
       class="remove"
