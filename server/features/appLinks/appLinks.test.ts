@@ -12,7 +12,7 @@ const fetchFiles = (url: string) =>
 
 test('both systems find the app named as JSON, without a redirect', async () => {
   const { url } = await startServer({
-    APPLE_TEAM_ID: 'A1B2C3D4E5',
+    IOS_TEAM_ID: 'A1B2C3D4E5',
     ANDROID_CERT_FINGERPRINTS: `${UPLOAD_KEY}, ${PLAY_KEY}`,
   })
   const [apple, android] = await fetchFiles(url)

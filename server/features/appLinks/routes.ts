@@ -8,7 +8,7 @@ export const appLinkRoutes: Routes = (router, { config }) => {
   const options = { config: PUBLIC, schema: { hide: true } }
 
   router.get('/.well-known/apple-app-site-association', options, () => {
-    const appIDs = [`${found(config.appleTeamId)}.${APP_ID}`]
+    const appIDs = [`${found(config.iosTeamId ?? config.apple?.teamId)}.${APP_ID}`]
     const components = APP_LINK_PATHS.map((path) => ({ '/': path }))
     return { applinks: { details: [{ appIDs, components }] } }
   })

@@ -33,7 +33,7 @@ export const PhoneSettings = z
   .object({
     FCM_SERVICE_ACCOUNT: ServiceAccount.optional(),
     FCM_URL: WebAddress.default('https://fcm.googleapis.com'),
-    APPLE_TEAM_ID: z
+    IOS_TEAM_ID: z
       .string()
       .toUpperCase()
       .regex(/^[A-Z0-9]{10}$/, 'must be the 10 letters and digits of an Apple team id')
@@ -51,7 +51,7 @@ export const PhoneSettings = z
   })
   .transform((env) => ({
     fcm: env.FCM_SERVICE_ACCOUNT ? { ...env.FCM_SERVICE_ACCOUNT, url: env.FCM_URL } : null,
-    appleTeamId: env.APPLE_TEAM_ID ?? null,
+    iosTeamId: env.IOS_TEAM_ID ?? null,
     androidCertFingerprints: env.ANDROID_CERT_FINGERPRINTS ?? null,
   }))
 

@@ -34,7 +34,12 @@ async function change(wanted: boolean) {
     :hint="pushStatus === 'denied' ? t('offInSettings') : undefined"
   >
     <template #end>
-      <AppSwitch :model-value="isOn" :label="t('toggle')" @update:model-value="change" />
+      <AppSwitch
+        :aria-busy="beingSaved !== undefined"
+        :model-value="isOn"
+        :label="t('toggle')"
+        @update:model-value="change"
+      />
     </template>
   </ListRow>
   <ListRow
