@@ -124,7 +124,7 @@ export async function lockOwnPost(trx: Db, author: Member, id: string): Promise<
   return post
 }
 
-async function attachMedia(
+export async function attachMedia(
   platform: Platform,
   trx: Db,
   post: { seq: number; authorId: string },

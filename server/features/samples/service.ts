@@ -3,7 +3,10 @@ import { CONVERSATIONS } from '#content/samples/conversations'
 import { DEALS } from '#content/samples/deals'
 import { serviceDate } from '#contract/calendar'
 import { insertBenefit } from '#server/features/benefits/queries'
+import { storeImage } from '#server/features/media/uploads'
 import { listCities } from '#server/features/places/service'
+import { attachMedia } from '#server/features/posts/writing'
+import { rebuildSearchIndex } from '#server/features/search/indexing'
 import { hasMembers } from '#server/features/users/queries'
 import { DAY, instant, MINUTE } from '#server/platform/clock'
 import { afterBulkLoad } from '#server/platform/database/afterBulkLoad'
@@ -11,6 +14,7 @@ import { insertMany } from '#server/platform/database/insertMany'
 import { CommandError } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { conversationInventor } from './inventing'
+import { drawScene, type Scene } from './pictures'
 import { seededRandom } from './random'
 import { conversationRows, memberRow, type Community } from './rows'
 
@@ -27,6 +31,7 @@ export async function seedSamples(platform: Platform, postCount: number): Promis
   const memberIds = await addMembers(platform, Math.max(MIN_MEMBERS, postCount / POSTS_PER_MEMBER))
   await addPosts(platform, memberIds, postCount)
   await addDeals(platform)
+  await rebuildSearchIndex(platform)
   await platform.write(afterBulkLoad)
 }
 
@@ -85,7 +90,26 @@ async function addPosts(platform: Platform, memberIds: string[], count: number) 
         batch.flatMap(({ likes }) => likes),
       )
     })
+    for (const { post, photos } of batch) if (photos) await addPhotos(platform, post, photos)
   }
+}
+
+async function addPhotos(
+  platform: Platform,
+  post: { seq: number; authorId: string },
+  scenes: Scene[],
+) {
+  const photos = await Promise.all(
+    scenes.map(async (scene) => storeImage(platform, post.authorId, await drawScene(scene))),
+  )
+  await platform.write((trx) =>
+    attachMedia(
+      platform,
+      trx,
+      post,
+      photos.map(({ id }) => id),
+    ),
+  )
 }
 
 function addDeals({ write, clock }: Platform) {
