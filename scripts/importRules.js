@@ -6,7 +6,7 @@ const SERVER_LAYERS = ['commands', 'features', 'visibility', 'platform']
 
 /** Services call only the features of a later group. Routes may compose any. */
 const FEATURE_ORDER = [
-  ['samples', 'deletion', 'pages'],
+  ['samples', 'backup', 'deletion', 'pages'],
   ['moderation', 'social', 'articles', 'benefits'],
   ['accounts', 'blocks', 'comments'],
   ['posts'],

@@ -1,4 +1,5 @@
-const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/
+/** SQLite reports a quota or a file size limit as a failed write. */
+const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/
 /** The last three are PostgreSQL's classes for lost connections, overload and shutdown. */
 const GONE =
   /^(ECONN\w+|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|UND_ERR_\w+|SQLITE_(BUSY|IOERR)\w*|08...|53...|57P0.)$/

@@ -43,7 +43,7 @@ export async function startServer(settings: Record<string, string> = {}) {
   })
   config.databaseUrl = postgres?.url ?? IN_MEMORY
   const clock = createClock()
-  const platform = await openPlatform(config, clock)
+  const platform = await openPlatform(config, { clock })
   await prepareFeatures(platform)
   const app = await buildApp(platform, { checkResponses: true })
   const jobs = await createJobRunner(platform)

@@ -1,0 +1,35 @@
+import type { Tables } from '#server/platform/database/tables'
+
+/** The search index is rebuilt instead of copied. */
+export type CopiedTable = Exclude<keyof Tables, 'searchIndex'>
+
+// A record, so that the compiler notices a table that is left out. Each follows those it refers to.
+const IN_LOADING_ORDER: Record<CopiedTable, true> = {
+  settings: true,
+  shippedContent: true,
+  rateCounters: true,
+  idempotencyKeys: true,
+  jobs: true,
+  cities: true,
+  users: true,
+  sessions: true,
+  identities: true,
+  barredIdentities: true,
+  signInAttempts: true,
+  tickets: true,
+  posts: true,
+  articles: true,
+  comments: true,
+  likes: true,
+  bookmarks: true,
+  blocks: true,
+  media: true,
+  reports: true,
+  operatorLog: true,
+  bannedWords: true,
+  benefits: true,
+  notifications: true,
+  pushTokens: true,
+}
+
+export const COPIED_TABLES = Object.keys(IN_LOADING_ORDER) as CopiedTable[]

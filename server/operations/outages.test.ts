@@ -1,0 +1,83 @@
+import { execFileSync } from 'node:child_process'
+import { expect, test } from 'vitest'
+import { cableTo } from '#server/testing/cable'
+import { ids } from '#server/testing/client'
+import { newInstall, serve } from '#server/testing/install'
+import { makePhoto } from '#server/testing/media/photos'
+import { attemptUpload, download, uploadPhoto } from '#server/testing/media/uploads'
+import { hasS3, s3Settings } from '#server/testing/s3'
+import { usesPostgres } from '#server/testing/server'
+
+const question = { boardType: 'free', title: '지금 되나요?', body: '궁금해요' }
+
+test.runIf(process.platform === 'linux')(
+  'while the disk takes nothing, reading goes on, writes say why, and then resume',
+  async () => {
+    const server = await serve(await newInstall())
+    const mina = await server.member('Mina')
+    const before = await mina.ask()
+    const photo = await makePhoto()
+    const limitFilesTo = (bytes) =>
+      execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`])
+
+    limitFilesTo(100)
+    const refusals = [await attemptUpload(server, mina, photo)]
+    // PostgreSQL writes from its own process, which this limit does not reach.
+    if (!usesPostgres) refusals.push(await mina.attempt('POST', '/posts', question))
+    for (const { status, error } of refusals)
+      expect([status, error.code]).toEqual([503, 'storage_full'])
+    expect(ids(await mina.all('/me/posts'))).toEqual([before.id])
+
+    limitFilesTo('unlimited')
+    const after = await mina.ask({ mediaIds: [(await uploadPhoto(server, mina)).id] })
+    expect(ids(await mina.all('/me/posts'))).toEqual([after.id, before.id])
+  },
+)
+
+test.runIf(usesPostgres)(
+  'while the database is away calls say so, and service resumes by itself',
+  async () => {
+    const settings = await newInstall()
+    const cable = await cableTo(settings.DATABASE_URL)
+    const server = await serve({ ...settings, DATABASE_URL: cable.url })
+    const mina = await server.member('Mina')
+
+    const inFlight = Array.from({ length: 30 }, () => mina.attempt('POST', '/posts', question))
+    await Promise.race(inFlight)
+    cable.pull()
+    for (const { status } of await Promise.all(inFlight)) expect([200, 503]).toContain(status)
+    for (const path of ['/health', '/posts', '/me']) {
+      expect(await mina.attempt('GET', path)).toMatchObject({
+        status: 503,
+        error: { code: 'unavailable' },
+      })
+    }
+
+    cable.plug()
+    expect(await mina.get('/health')).toEqual({ status: 'ok' })
+    expect(await mina.post('/posts', question)).toMatchObject({ title: question.title })
+  },
+)
+
+test.runIf(hasS3)(
+  'while the file store is away text still posts, and uploads resume by themselves',
+  async () => {
+    const s3 = await s3Settings()
+    const cable = await cableTo(s3.S3_ENDPOINT)
+    const server = await serve({ ...(await newInstall()), ...s3, S3_ENDPOINT: cable.url })
+    const mina = await server.member('Mina')
+    const { url } = await uploadPhoto(server, mina)
+
+    cable.pull()
+    expect(await attemptUpload(server, mina, await makePhoto())).toMatchObject({
+      status: 503,
+      error: { code: 'unavailable' },
+    })
+    expect((await download(server, url)).status).toBe(503)
+    await mina.ask()
+
+    cable.plug()
+    await uploadPhoto(server, mina)
+    expect((await download(server, url)).status).toBe(200)
+  },
+)
