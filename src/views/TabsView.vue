@@ -1,5 +1,13 @@
 <script setup lang="ts">
-import { IonIcon, IonPage, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/vue'
+import {
+  IonIcon,
+  IonPage,
+  IonRouterOutlet,
+  IonTabBar,
+  IonTabButton,
+  IonTabs,
+  useIonRouter,
+} from '@ionic/vue'
 import {
   chatbubbles,
   chatbubblesOutline,
@@ -14,7 +22,7 @@ import {
 } from 'ionicons/icons'
 import { useRoute } from 'vue-router'
 import { t } from '@/utils/i18n/messages/shell'
-import { ROUTE_PATHS } from '@/utils/routes'
+import { ROUTE_PATHS, type RouteName } from '@/utils/routes'
 
 const TABS = [
   { name: 'home', icon: homeOutline, selectedIcon: home },
@@ -25,6 +33,12 @@ const TABS = [
 ] as const
 
 const route = useRoute()
+const router = useIonRouter()
+
+// Left to itself, Ionic takes /my/bookmarks for a part of the My tab and would reopen it.
+function openTab(name: RouteName) {
+  if (route.name !== name) router.navigate(ROUTE_PATHS[name], 'none', 'push')
+}
 </script>
 
 <template>
@@ -38,6 +52,7 @@ const route = useRoute()
             :key="name"
             :tab="name"
             :href="ROUTE_PATHS[name]"
+            @click.capture.stop.prevent="openTab(name)"
           >
             <IonIcon :icon="route.name === name ? selectedIcon : icon" aria-hidden="true" />
             <span>{{ t(`tabs.${name}`) }}</span>

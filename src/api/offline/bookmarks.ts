@@ -67,7 +67,7 @@ async function save(postId: string) {
   await recordVersion(postId, null)
   await withRoom(() => writeEntry(detailKey, post))
   const comments = await withLaterPages<CommentPage>(`/posts/${postId}/comments`, post.comments)
-  await withRoom(() => writeEntry(threadKey, comments))
+  if (comments.pages.length > 1) await withRoom(() => writeEntry(threadKey, comments))
   await savePhotos(post).finally(() => showSavedPhotos(post))
   await recordVersion(postId, versionOf(post))
 }
