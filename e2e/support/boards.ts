@@ -3,7 +3,7 @@ import { expect } from './test'
 /** Ionic keeps covered screens in the page; this is the one on top. */
 export const screen = (page) => page.getByRole('main')
 
-export const rows = (page) => screen(page).getByRole('listitem')
+export const rows = (page) => screen(page).locator('.post-row')
 export const row = (page, title) =>
   rows(page).filter({ has: page.getByText(title, { exact: true }) })
 export const rowTitles = (page) => rows(page).locator('.title')

@@ -1,3 +1,5 @@
+// Toasts are part of the first download, because they must be able to say "You are offline".
+import { toastController } from '@ionic/vue'
 import { errorMessage, hasCode } from '@/api/errors'
 import { common } from '@/utils/i18n/messages/common'
 
@@ -15,7 +17,6 @@ export interface Action {
 let shownToast: HTMLIonToastElement | undefined
 
 export async function showToast(message: string, action?: Action): Promise<void> {
-  const { toastController } = await loadOverlays()
   const toast = await toastController.create({
     message,
     duration: action ? TOAST_MS.withAction : TOAST_MS.plain,
