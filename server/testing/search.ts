@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+import { insertMany } from '#server/platform/database/insertMany'
 import { startServer } from './server'
 
 /** A server without the shipped articles in the way, on which Mina has asked these, oldest first. */
@@ -17,3 +19,11 @@ export async function startWithTitles(titles: (string | object)[] = [], settings
 }
 
 const titlesOf = (posts: { title: string }[]) => posts.map(({ title }) => title)
+
+/** Loads posts as `seed` does, past the index. */
+export function insertTitles({ platform, mina }, titles: string[]) {
+  const createdAt = new Date().toISOString()
+  const common = { authorId: mina.id, feed: 'free', hashtags: '[]', body: '본문', excerpt: '본문' }
+  const rows = titles.map((title) => ({ ...common, id: randomUUID(), title, createdAt, updatedAt: createdAt }))
+  return platform.write((trx) => insertMany(trx, 'posts', rows))
+}
