@@ -10,8 +10,8 @@ import { queryClient } from './queryClient'
 function show(post: PostAnswer): string {
   queryClient.setQueryData(postKey(post.id), post)
   if (isReadable(post)) {
-    const { comments: _comments, acceptedComment: _accepted, ...row } = post
-    patchPost(post.id, row)
+    const { title, body, hashtags, media, updatedAt } = post
+    patchPost(post.id, { title, body, hashtags, media, updatedAt })
   }
   void invalidatePostLists()
   return post.id

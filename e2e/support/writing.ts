@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test'
+import { createClient } from '#server/testing/client'
+import { PASSWORD } from '#server/testing/process'
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
+export const postTitle = (page: Page, name: string) =>
+  page.getByRole('heading', { level: 1, name, exact: true })
+
+export const commentBox = (page: Page) => field(page, 'Your comment')
+export const comments = (page: Page) =>
+  page.getByRole('region', { name: 'Comments' }).getByRole('article')
+export const commentSaying = (page: Page, text: string) =>
+  comments(page).filter({ has: page.getByText(text, { exact: true }) })
+
+export async function writeComment(page: Page, text: string) {
+  await commentBox(page).fill(text)
+  await button(page, 'Send').click()
+}
+
+export async function fillPost(page: Page, title: string, body: string) {
+  await field(page, 'Title').fill(title)
+  await field(page, 'Body').fill(body)
+}
+
+/** Picks an entry of the menu that a button opens, and answers its question if it has one. */
+export async function chooseFromMenu(page: Page, menu: string, entry: string, answer?: string) {
+  await button(page, menu).click()
+  await page.locator('ion-action-sheet').getByRole('button', { name: entry }).click()
+  if (answer) await page.getByRole('alertdialog').getByRole('button', { name: answer }).click()
+}
+
+/** The server gets the next write to this path, but the connection drops before its answer. */
+export async function loseNextAnswer(page: Page, path: string) {
+  await page.route(
+    (url) => url.pathname === `/api${path}` && !url.search,
+    async (route) => {
+      await route.fetch()
+      await route.abort()
+    },
+    { times: 1 },
+  )
+}
+
+/** Keeps requests to this path from the server until the function that it gives is called. */
+export async function holdRequests(page: Page, path: string) {
+  let release = () => {}
+  const released = new Promise<void>((resolve) => (release = resolve))
+  await page.route(`**/api${path}`, async (route) => {
+    await released
+    await route.fallback()
+  })
+  return release
+}
+
+/** Ends the browser's session on the server, as time or a password reset would. */
+export async function expireSession(page: Page) {
+  const { token } = await page.evaluate(() => JSON.parse(localStorage.session))
+  await createClient(new URL(page.url()).origin, token).post('/auth/signout', {})
+}
+
+/** Fills in the sign-in screen that the app has led to. */
+export async function signInWhenAsked(page: Page, member: { email: string }) {
+  await page.locator('input[type=email]').fill(member.email)
+  await page.locator('input[type=password]').fill(PASSWORD)
+  await page.keyboard.press('Enter')
+  await page.waitForURL((url) => url.pathname !== '/sign-in')
+}
