@@ -3,6 +3,7 @@ import { computed, nextTick, useTemplateRef } from 'vue'
 import { TEXT_LIMITS } from '#contract/limits'
 import { t } from '@/utils/i18n/messages/composer'
 import TextField from '../base/TextField.vue'
+import SimilarQuestions from '../search/SimilarQuestions.vue'
 import AlreadyPostedNotice from './AlreadyPostedNotice.vue'
 import BoardField from './BoardField.vue'
 import HashtagField from './HashtagField.vue'
@@ -75,6 +76,11 @@ defineExpose({ submit, isSending, board: computed(() => draft.value.board) })
       autocomplete="off"
       enterkeyhint="next"
       @enter="bodyField?.focus()"
+    />
+    <SimilarQuestions
+      v-if="!subject.editing && draft.board !== 'inquiry'"
+      :title="draft.title"
+      :country-code="draft.board === 'place' ? draft.place.countryCode : undefined"
     />
     <TextField
       ref="bodyField"
