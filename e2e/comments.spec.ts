@@ -5,6 +5,7 @@ import {
   commentBox,
   comments,
   commentSaying,
+  goBack,
   writeComment,
 } from './support/writing'
 
@@ -72,13 +73,13 @@ test('Mina accepts an answer, changes her mind, and withdraws it', async ({ page
     await expect(accepted).toContainText(tip)
   }
   await expectAccessible(page)
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(row).toContainText('Solved')
 
   await row.click()
   await button(page, 'Withdraw acceptance').click()
   await expect(accepted).toBeHidden()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(row).not.toContainText('Solved')
 })
 
@@ -204,6 +205,6 @@ test('My posts and My comments lead to what Joon wrote', async ({ page, server }
 
   await chooseFromMenu(page, 'Options for Joon’s comment', 'Delete', 'Delete')
   await expect(page.getByText('No comments yet')).toBeVisible()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(page.getByText('You have not commented yet')).toBeVisible()
 })

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, signIn, test, typeComposing } from './support/test'
-import { button, chooseFromMenu, field, fillPost, postTitle } from './support/writing'
+import { button, chooseFromMenu, field, fillPost, goBack, postTitle } from './support/writing'
 
 const hashtagChips = (page) => page.getByRole('button', { name: /^Remove #/ })
 
@@ -147,7 +147,7 @@ test('Mina edits her post and moves it, and the post and the board show that', a
 
   await expect(postTitle(page, 'Best backpack?')).toBeVisible()
   await expect(page.getByRole('article')).toContainText(/Free board.*edited/)
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(page.getByText('No posts yet – be the first to ask.')).toBeVisible()
 })
 

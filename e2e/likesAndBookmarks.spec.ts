@@ -1,5 +1,12 @@
 import { expect, expectAccessible, signIn, test } from './support/test'
-import { button, holdRequests, loseNextAnswer, postTitle, signInWhenAsked } from './support/writing'
+import {
+  button,
+  goBack,
+  holdRequests,
+  loseNextAnswer,
+  postTitle,
+  signInWhenAsked,
+} from './support/writing'
 
 const TITLE = 'Last train from Kansai airport?'
 const row = (page) => page.getByRole('link', { name: TITLE })
@@ -21,7 +28,7 @@ test('a like shows at once, on the post and in its row', async ({ page, server }
 
   await button(page, 'Like').click()
   await expect(pressed(page, 'Like')).toHaveText('1')
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(row(page).getByRole('img', { name: '1 like' })).toBeVisible()
 
   release()
@@ -47,7 +54,7 @@ test('a like or bookmark that the server fails to save rolls back everywhere', a
   await expect(page.getByText('Something went wrong on our side').last()).toBeVisible()
   await expect(pressed(page, 'Like', false)).toHaveText('0')
   await expect(pressed(page, 'Bookmark', false)).toBeVisible()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(row(page).getByRole('img', { name: '0 likes' })).toBeVisible()
 })
 
@@ -106,7 +113,7 @@ test('Joon opens row 47, likes it and comes back to that row with its new count'
 
   await rowNumber(47).click()
   await button(page, 'Like').click()
-  await button(page, 'Back').click()
+  await goBack(page)
 
   await expect(rowNumber(47).getByRole('img', { name: '1 like' })).toBeVisible()
   await expect.poll(() => rowNumber(47).boundingBox()).toEqual(place)
@@ -123,7 +130,7 @@ test('Bookmarks lists what Joon saved, and drops what he takes back', async ({ p
   await expectAccessible(page)
   await row(page).click()
   await pressed(page, 'Bookmark').click()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(page.getByText('No bookmarks yet')).toBeVisible()
   await expectAccessible(page)
 })

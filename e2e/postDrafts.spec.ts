@@ -5,6 +5,7 @@ import {
   expireSession,
   field,
   fillPost,
+  goBack,
   loseNextAnswer,
   postTitle,
   signInWhenAsked,
@@ -33,7 +34,7 @@ test('a draft outlives leaving and a restart, and ends once it is posted', async
 }) => {
   await minaStartsAPost(page, server)
   await field(page, 'Hashtags').fill('bags unfinis')
-  await button(page, 'Back').click()
+  await goBack(page)
   await page.waitForURL('/community')
   await page.reload()
   await page.getByRole('link', { name: 'Write' }).click()
@@ -47,7 +48,7 @@ test('a draft outlives leaving and a restart, and ends once it is posted', async
   await button(page, 'Post').click()
   await expect(postTitle(page, TITLE)).toBeVisible()
   await expect(field(page, 'Title')).toBeHidden()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(page.getByRole('link', { name: TITLE })).toBeVisible()
   await page.getByRole('link', { name: 'Write' }).click()
   await expect(field(page, 'Title')).toHaveValue('')
