@@ -1,3 +1,4 @@
+import { goBack } from './support/boards'
 import { expect, expectAccessible, signIn, test, typeComposing } from './support/test'
 import {
   button,
@@ -5,7 +6,6 @@ import {
   commentBox,
   comments,
   commentSaying,
-  goBack,
   writeComment,
 } from './support/writing'
 

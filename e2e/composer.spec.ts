@@ -1,5 +1,6 @@
+import { goBack } from './support/boards'
 import { expect, expectAccessible, signIn, test, typeComposing } from './support/test'
-import { button, chooseFromMenu, field, fillPost, goBack, postTitle } from './support/writing'
+import { button, chooseFromMenu, field, fillPost, postTitle } from './support/writing'
 
 const hashtagChips = (page) => page.getByRole('button', { name: /^Remove #/ })
 
@@ -156,4 +157,16 @@ test('Joon is refused the editor for Mina’s post', async ({ page, server }) =>
   await signIn(page, joon, `/posts/${(await mina.ask()).id}/edit`)
   await expect(page.getByText('This action was refused.')).toBeVisible()
   await expect(button(page, 'Save')).toBeHidden()
+})
+
+test('Mina looks at a similar question and comes back to her text', async ({ page, server }) => {
+  await (await server.member('Joon')).ask({ title: 'Kansai airport to Namba by train' })
+  await minaWrites(page, server, '/compose?title=Kansai airport')
+  await field(page, 'Body').fill('We land late.')
+
+  await page.getByRole('link', { name: 'Kansai airport to Namba by train' }).click()
+  await expect(postTitle(page, 'Kansai airport to Namba by train')).toBeVisible()
+  await goBack(page)
+  await expect(field(page, 'Title')).toHaveValue('Kansai airport')
+  await expect(field(page, 'Body')).toHaveValue('We land late.')
 })

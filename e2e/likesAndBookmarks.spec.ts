@@ -1,12 +1,6 @@
+import { askMany, goBack, row as rowTitled, scrollToRow } from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
-import {
-  button,
-  goBack,
-  holdRequests,
-  loseNextAnswer,
-  postTitle,
-  signInWhenAsked,
-} from './support/writing'
+import { button, holdRequests, loseNextAnswer, postTitle, signInWhenAsked } from './support/writing'
 
 const TITLE = 'Last train from Kansai airport?'
 const row = (page) => page.getByRole('link', { name: TITLE })
@@ -104,19 +98,18 @@ test('Joon opens row 47, likes it and comes back to that row with its new count'
   server,
 }) => {
   const [mina, joon] = await server.members('Mina', 'Joon')
-  for (let number = 60; number >= 1; number--) await mina.ask({ title: `Question ${number}?` })
+  const { title } = (await askMany(mina, 60)).at(-47)
   await signIn(page, joon, '/boards')
-  const rowNumber = (number: number) => page.getByRole('link', { name: `Question ${number}?` })
-  for (const number of [20, 40]) await rowNumber(number).scrollIntoViewIfNeeded()
-  await rowNumber(47).evaluate((link) => link.scrollIntoView({ block: 'center' }))
-  const place = await rowNumber(47).boundingBox()
+  await scrollToRow(page, title)
+  const row47 = rowTitled(page, title)
+  const place = await row47.boundingBox()
 
-  await rowNumber(47).click()
+  await row47.click()
   await button(page, 'Like').click()
   await goBack(page)
 
-  await expect(rowNumber(47).getByRole('img', { name: '1 like' })).toBeVisible()
-  await expect.poll(() => rowNumber(47).boundingBox()).toEqual(place)
+  await expect(row47.getByRole('img', { name: '1 like' })).toBeVisible()
+  await expect.poll(() => row47.boundingBox()).toEqual(place)
 })
 
 test('Bookmarks lists what Joon saved, and drops what he takes back', async ({ page, server }) => {

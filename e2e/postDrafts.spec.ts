@@ -1,3 +1,4 @@
+import { goBack } from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
 import {
   button,
@@ -5,7 +6,6 @@ import {
   expireSession,
   field,
   fillPost,
-  goBack,
   loseNextAnswer,
   postTitle,
   signInWhenAsked,

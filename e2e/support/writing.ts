@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import { createClient } from '#server/testing/client'
 import { PASSWORD } from '#server/testing/process'
 
@@ -65,10 +65,4 @@ export async function signInWhenAsked(page: Page, member: { email: string }) {
   await page.locator('input[type=password]').fill(PASSWORD)
   await page.keyboard.press('Enter')
   await page.waitForURL((url) => url.pathname !== '/sign-in')
-}
-
-/** Taps Back, once the screen before has slid away with its own Back. */
-export async function goBack(page: Page) {
-  await expect(button(page, 'Back')).toHaveCount(1)
-  await button(page, 'Back').click()
 }

@@ -47,7 +47,13 @@ function returnToPost(postId: string) {
 <template>
   <AppPage :title back-to="boards" plain>
     <template v-if="form" #actions>
-      <AppButton class="submit" small :busy="form.isSending" @click="form.submit()">
+      <AppButton
+        class="submit"
+        small
+        :busy="form.isSending"
+        :disabled="form.awaitsUploads"
+        @click="form.submit()"
+      >
         {{ id ? common('save') : t('post') }}
       </AppButton>
     </template>

@@ -1,8 +1,9 @@
 <script setup lang="ts">
-import { computed, nextTick, useTemplateRef } from 'vue'
+import { computed, nextTick, ref, useTemplateRef } from 'vue'
 import { TEXT_LIMITS } from '#contract/limits'
 import { t } from '@/utils/i18n/messages/composer'
 import TextField from '../base/TextField.vue'
+import MediaPicker from '../media/MediaPicker.vue'
 import SimilarQuestions from '../search/SimilarQuestions.vue'
 import AlreadyPostedNotice from './AlreadyPostedNotice.vue'
 import BoardField from './BoardField.vue'
@@ -28,6 +29,7 @@ const {
 
 const form = useTemplateRef('form')
 const bodyField = useTemplateRef('bodyField')
+const awaitsUploads = ref(false)
 
 /** A post cannot move into or out of the inquiry board. */
 const boardChoices = computed<BoardChoice[]>(() => {
@@ -36,6 +38,7 @@ const boardChoices = computed<BoardChoice[]>(() => {
 })
 
 async function submit(overPostId?: string) {
+  if (awaitsUploads.value) return
   const postId = await send(overPostId)
   if (postId) return emit('saved', postId)
   await nextTick()
@@ -49,7 +52,7 @@ function postSeparately() {
   return submit()
 }
 
-defineExpose({ submit, isSending, board: computed(() => draft.value.board) })
+defineExpose({ submit, isSending, awaitsUploads, board: computed(() => draft.value.board) })
 </script>
 
 <template>
@@ -92,6 +95,15 @@ defineExpose({ submit, isSending, board: computed(() => draft.value.board) })
       :max="TEXT_LIMITS.body.max"
       :error="errorAt('body')"
     />
+    <div>
+      <!-- Starting over gives a new key, which also drops the uploads that are under way. -->
+      <MediaPicker
+        :key="draft.idempotencyKey"
+        v-model="draft.media"
+        v-model:waiting="awaitsUploads"
+      />
+      <p v-if="errorAt('media')" class="detail error" role="alert">{{ errorAt('media') }}</p>
+    </div>
     <HashtagField
       v-model="draft.hashtags"
       v-model:typed="draft.typedHashtag"
@@ -110,6 +122,11 @@ defineExpose({ submit, isSending, board: computed(() => draft.value.board) })
 
 .body {
   --min-lines: 6;
+}
+
+.error {
+  margin-top: 6px;
+  color: var(--color-danger);
 }
 
 .draft-note {

@@ -5,6 +5,7 @@ import { boardName } from '@/api/places'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/post'
 import AppBadge from '../base/AppBadge.vue'
+import MediaCarousel from '../media/MediaCarousel.vue'
 import AuthorLine from './AuthorLine.vue'
 import LinkedText from './LinkedText.vue'
 import PostHashtags from './PostHashtags.vue'
@@ -26,6 +27,7 @@ const editNote = computed(() => (post.updatedAt > post.createdAt ? t('edited') :
       <h1>{{ post.title }}</h1>
       <AuthorLine :author="post.author" :written-at="post.createdAt" :note="editNote" />
     </div>
+    <MediaCarousel v-if="post.media.length" class="media" :media="post.media" />
     <div class="text">
       <LinkedText :text="post.body" />
       <PostHashtags :hashtags="post.hashtags" />
