@@ -53,6 +53,7 @@ export function selectPostRows(db: Db, viewer: ViewerParams) {
       'cover.height as coverHeight',
       'cover.durationSec as coverDurationSec',
       'cover.posterId as coverPosterId',
+      'cover.frameRatio as coverFrameRatio',
       hasMarked('likes', viewer).as('liked'),
       hasMarked('bookmarks', viewer).as('bookmarked'),
     ])

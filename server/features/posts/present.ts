@@ -65,6 +65,7 @@ function presentCover(platform: Platform, row: PostRow): Media[] {
     height: row.coverHeight ?? 0,
     durationSec: row.coverDurationSec,
     posterId: row.coverPosterId,
+    frameRatio: row.coverFrameRatio,
   }
   return [presentMedia(platform, cover, isPublic(row))]
 }
