@@ -25,3 +25,12 @@ export async function signUp(server, nickname: string, changes = {}) {
 export function trySignIn(server, email: string, password = PASSWORD) {
   return server.guest.attempt('POST', '/auth/signin', { email, password })
 }
+
+/** Every row of every table, as one text to search. */
+export async function dumpDatabase({ db }): Promise<string> {
+  const tables = await db.introspection.getTables()
+  const rows = await Promise.all(
+    tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
+  )
+  return JSON.stringify(rows)
+}

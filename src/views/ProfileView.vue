@@ -8,6 +8,7 @@ import NicknameField from '@/components/account/NicknameField.vue'
 import { useForm } from '@/components/base/useForm'
 import { showToast } from '@/components/base/feedback'
 import { useGoBack } from '@/components/base/useGoBack'
+import AvatarPicker from '@/components/media/AvatarPicker.vue'
 import { formatDate } from '@/utils/format/time'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/my'
@@ -28,6 +29,7 @@ const form = useForm(
 <template>
   <AccountPage :title="t('editProfile')" back-to="my">
     <template v-if="currentUser">
+      <AvatarPicker />
       <AppForm :form :action="common('save')">
         <NicknameField v-model="form.values.nickname" :error="form.errorAt('nickname')" />
       </AppForm>

@@ -1,5 +1,5 @@
 import { createRemoteJWKSet, customFetch, errors, jwtVerify } from 'jose'
-import type { JWTPayload, JWTVerifyGetKey, JWTVerifyOptions } from 'jose'
+import type { JWTVerifyGetKey, JWTVerifyOptions } from 'jose'
 import type { z } from 'zod'
 import { SECOND } from '#server/platform/clock'
 import { Refusal } from '#server/platform/errors'
@@ -70,16 +70,13 @@ export async function verifyToken<Claims>(
   { keys, ...expected }: JWTVerifyOptions & { keys: JWTVerifyGetKey },
   Claims: z.ZodType<Claims>,
 ): Promise<Claims> {
-  let payload: JWTPayload
+  const options = { algorithms: ['RS256'], currentDate: clock.now(), clockTolerance: '1 minute' }
   try {
-    const options = { algorithms: ['RS256'], currentDate: clock.now(), clockTolerance: '1 minute' }
-    payload = (await jwtVerify(token, keys, { ...options, ...expected })).payload
+    const { payload } = await jwtVerify(token, keys, { ...options, ...expected })
+    return Claims.parse(payload)
   } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error
-    log.warn({ reason: error.message }, 'a provider’s token was refused')
+    if (error instanceof Refusal) throw error
+    log.warn({ reason: String(error) }, 'a provider’s token was refused')
     throw new Refusal(error instanceof errors.JWTExpired ? 'sign_in_expired' : 'sign_in_unverified')
   }
-  const claims = Claims.safeParse(payload)
-  if (!claims.success) throw new Refusal('sign_in_unverified')
-  return claims.data
 }
