@@ -62,5 +62,5 @@ export function checkPlayable(video: VideoFacts): Problem | undefined {
   if (!isPlayableAudio(video.audioCodec)) return unsupportedCodec(video.audioCodec)
   const max = MEDIA_LIMITS.unconvertedVideoShortEdge
   const isTooSharp = Math.min(video.width, video.height) > max
-  return isTooSharp ? { code: 'video_too_sharp', details: { max } } : undefined
+  return isTooSharp ? { code: 'video_too_sharp', details: { max: `${max}p` } } : undefined
 }

@@ -2,7 +2,7 @@ export const mediaErrors = {
   too_many_media: [400, 'Up to {max} items'],
   too_many_videos: [400, 'A post can have only one video.'],
   video_too_long: [400, 'A video can be up to {max} seconds long.'],
-  video_too_sharp: [400, 'A video can be up to {max}p. Choose a smaller copy.'],
+  video_too_sharp: [400, 'A video can be up to {max}. Choose a smaller copy.'],
   media_unavailable: [
     400,
     'A photo or video has expired or is in use. Remove it and add it again.',

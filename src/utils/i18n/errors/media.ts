@@ -4,7 +4,7 @@ export default {
   too_many_media: '최대 {max}개까지 올릴 수 있어요.',
   too_many_videos: '동영상은 한 글에 하나만 올릴 수 있어요.',
   video_too_long: '동영상은 {max}초까지 올릴 수 있어요.',
-  video_too_sharp: '동영상은 {max}p까지 올릴 수 있어요. 화질을 낮춰서 올려 주세요.',
+  video_too_sharp: '동영상은 {max}까지 올릴 수 있어요. 화질을 낮춰서 올려 주세요.',
   media_unavailable: '보관 기간이 지났거나 이미 사용한 파일이에요. 지우고 다시 추가해 주세요.',
   empty_file: '내용이 없는 파일이에요.',
   broken_photo: '손상됐거나 일부만 저장된 사진이에요.',
