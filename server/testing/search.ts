@@ -24,6 +24,12 @@ const titlesOf = (posts: { title: string }[]) => posts.map(({ title }) => title)
 export function insertTitles({ platform, mina }, titles: string[]) {
   const createdAt = new Date().toISOString()
   const common = { authorId: mina.id, feed: 'free', hashtags: '[]', body: '본문', excerpt: '본문' }
-  const rows = titles.map((title) => ({ ...common, id: randomUUID(), title, createdAt, updatedAt: createdAt }))
+  const rows = titles.map((title) => ({
+    ...common,
+    id: randomUUID(),
+    title,
+    createdAt,
+    updatedAt: createdAt,
+  }))
   return platform.write((trx) => insertMany(trx, 'posts', rows))
 }

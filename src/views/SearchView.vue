@@ -35,7 +35,8 @@ function submit(chosen = text.value) {
 }
 
 onIonViewDidEnter(() => {
-  if (!text.value) field.value?.focus()
+  // Opened from a link, the screen becomes visible, and so can take focus, a frame later.
+  if (!text.value) requestAnimationFrame(() => field.value?.focus())
 })
 </script>
 

@@ -27,11 +27,22 @@ test('the server sets the index up, and sends a new post as the specified record
   await runJobs()
 
   expect(await algolia.published()).toEqual([
-    { objectID: id, title, hashtags: ['cebu', 'airport'], countryCode: 'PH', status: 'visible', createdAt: 1735689600 },
+    {
+      objectID: id,
+      title,
+      hashtags: ['cebu', 'airport'],
+      countryCode: 'PH',
+      status: 'visible',
+      createdAt: 1735689600,
+    },
   ])
   expect(algolia.settings).toMatchObject({
     searchableAttributes: ['title', 'hashtags'],
-    attributesForFaceting: ['filterOnly(status)', 'filterOnly(hashtags)', 'filterOnly(countryCode)'],
+    attributesForFaceting: [
+      'filterOnly(status)',
+      'filterOnly(hashtags)',
+      'filterOnly(countryCode)',
+    ],
     indexLanguages: ['ko'],
     queryLanguages: ['ko', 'en'],
   })
@@ -119,7 +130,11 @@ test('a slow write that lands after the post’s deletion does not bring it back
 })
 
 test('a rebuild restores lost records and removes those of no public post', async () => {
-  const { algolia, platform, posts, indexedTitles } = await startWithAlgolia(['하나', '둘째', '셋째'])
+  const { algolia, platform, posts, indexedTitles } = await startWithAlgolia([
+    '하나',
+    '둘째',
+    '셋째',
+  ])
   await indexedTitles()
   algolia.records.delete(posts[0].id)
   algolia.records.set(posts[1].id, { objectID: posts[1].id, title: '옛 제목' })
@@ -134,7 +149,10 @@ test('the app is given the search-only key, and never the admin key', async () =
   const { algolia, guest } = await startWithAlgolia()
   const config = await guest.get('/config')
 
-  expect(config.algolia).toMatchObject({ searchKey: algolia.env.ALGOLIA_SEARCH_KEY, indexName: 'posts' })
+  expect(config.algolia).toMatchObject({
+    searchKey: algolia.env.ALGOLIA_SEARCH_KEY,
+    indexName: 'posts',
+  })
   expect(JSON.stringify(config)).not.toContain(algolia.env.ALGOLIA_ADMIN_KEY)
 })
 

@@ -3,7 +3,11 @@ import { insertTitles, startWithTitles } from '#server/testing/search'
 import { rebuildSearchIndex } from './indexing'
 
 test('a rebuild adds posts that were loaded in bulk, and corrects stale entries', async () => {
-  const server = await startWithTitles(['옛날 제목', '몰래 숨긴 글', { title: '제목 문의', boardType: 'inquiry' }])
+  const server = await startWithTitles([
+    '옛날 제목',
+    '몰래 숨긴 글',
+    { title: '제목 문의', boardType: 'inquiry' },
+  ])
   const { db, posts, platform, search } = server
   await db.updateTable('posts').set({ title: '새 제목' }).where('id', '=', posts[0].id).execute()
   await db.updateTable('posts').set({ status: 'hidden' }).where('id', '=', posts[1].id).execute()

@@ -14,7 +14,13 @@ test('hashtags and whole words come before parts of words, and then the newest',
     { title: '수수료 비교', hashtags: ['환전팁'] },
   ])
 
-  expect(await search('환전')).toEqual(['동전 처리', '환전 어디서 해요', '수수료 비교', '공항환전소', '엔화환전 후기'])
+  expect(await search('환전')).toEqual([
+    '동전 처리',
+    '환전 어디서 해요',
+    '수수료 비교',
+    '공항환전소',
+    '엔화환전 후기',
+  ])
 })
 
 test('#cebu is that hashtag and nothing else, and words can narrow it', async () => {
@@ -65,9 +71,13 @@ test('pages of any size give the same results once each, corrected or not', asyn
   expect(whole).toHaveLength(14)
 
   await fc.assert(
-    fc.asyncProperty(fc.integer({ min: 1, max: 15 }), fc.constantFrom('공항', '공항에서', '공황'), async (limit, query) => {
-      expect(await search(query, { limit })).toEqual(whole)
-    }),
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 15 }),
+      fc.constantFrom('공항', '공항에서', '공황'),
+      async (limit, query) => {
+        expect(await search(query, { limit })).toEqual(whole)
+      },
+    ),
     { numRuns: 30 },
   )
 })
@@ -93,7 +103,10 @@ test('보라펭귄 in an inquiry, or a hidden or deleted post, is in nobody’s 
 
   for (const viewer of [guest, mina, olive]) {
     for (const query of ['보라펭귄', '#보라펭귄', '펭', '보라팽귄']) {
-      expect(await viewer.get(`/search?q=${encodeURIComponent(query)}`)).toMatchObject({ items: [], highlights: [] })
+      expect(await viewer.get(`/search?q=${encodeURIComponent(query)}`)).toMatchObject({
+        items: [],
+        highlights: [],
+      })
     }
     expect(await search('보라펭귄', { scope: 'inquiry' }, viewer)).toEqual([])
     expect(await similar('보라펭귄 봤어요', {}, viewer)).toEqual([])
@@ -109,7 +122,10 @@ test('Joon’s pages are full without Mina’s posts once he blocks her', async 
   for (const title of ['유심 광고', '유심광고']) await mina.ask({ title })
   await joon.post('/blocks', { userId: mina.id })
 
-  expect(await joon.get('/search?q=유심&limit=1')).toMatchObject({ items: [{ title: '유심 후기' }], nextCursor: null })
+  expect(await joon.get('/search?q=유심&limit=1')).toMatchObject({
+    items: [{ title: '유심 후기' }],
+    nextCursor: null,
+  })
   expect(await similar('유심 광고', {}, joon)).toEqual(['유심 후기'])
   expect(await search('유심', {}, sora)).toHaveLength(3)
 })
@@ -119,8 +135,13 @@ test('an empty query finds nothing, and a bad one is told why', async () => {
   const refusal = async (query: string) => (await guest.attempt('GET', `/search?${query}`)).error
 
   expect(await guest.all('/search')).toEqual([])
-  for (const blank of ['', '   ', '\u200b', '\u0301', '#\u200b']) expect(await search(blank)).toEqual([])
-  expect(await refusal(`q=${'a'.repeat(5000)}`)).toMatchObject({ code: 'too_long', field: 'q', details: { max: 80 } })
+  for (const blank of ['', '   ', '\u200b', '\u0301', '#\u200b'])
+    expect(await search(blank)).toEqual([])
+  expect(await refusal(`q=${'a'.repeat(5000)}`)).toMatchObject({
+    code: 'too_long',
+    field: 'q',
+    details: { max: 80 },
+  })
   expect(await refusal('q=%00')).toMatchObject({ code: 'invalid_characters', field: 'q' })
   expect(await refusal('q=a&scope=ZZ')).toMatchObject({ code: 'unknown_place', field: 'scope' })
   expect(await refusal('q=a&cursor=nonsense')).toMatchObject({ code: 'invalid_cursor' })
@@ -129,7 +150,10 @@ test('an empty query finds nothing, and a bad one is told why', async () => {
 test('whatever is typed, the answer is a list', async () => {
   const { search, similar } = await startWithTitles(['세부 호핑 airport'])
   const piece = fc.oneof(
-    fc.constantFrom(...'세부 호핑에서 airprot ㅋ ㅘ ㄳ ㅣㄱ 에서 # ( ) § ﷺ ´ \u0085 NOT'.split(' '), ' '),
+    fc.constantFrom(
+      ...'세부 호핑에서 airprot ㅋ ㅘ ㄳ ㅣㄱ 에서 # ( ) § ﷺ ´ \u0085 NOT'.split(' '),
+      ' ',
+    ),
     fc.string({ unit: 'grapheme', maxLength: 3 }),
   )
   const extremes = ['ﷺ'.repeat(80), '가 '.repeat(40), '👨‍👩‍👧'.repeat(80), 'a.'.repeat(40), '\u0085']

@@ -21,7 +21,10 @@ test('Mina sees the three questions that share most words with her title, solved
 })
 
 test('one shared word is enough, in either language, unless any question could hold it', async () => {
-  const { similar } = await startWithTitles(['오사카 맛집 추천 부탁드려요', 'What is the best SIM?'])
+  const { similar } = await startWithTitles([
+    '오사카 맛집 추천 부탁드려요',
+    'What is the best SIM?',
+  ])
 
   expect(await similar('Where to stay in Osaka')).toEqual(['오사카 맛집 추천 부탁드려요'])
   expect(await similar('호텔 추천 부탁드려요')).toEqual([])

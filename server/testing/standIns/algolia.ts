@@ -88,7 +88,10 @@ export async function startAlgoliaStandIn() {
     // Node's client sends these as headers, and a browser's in the query.
     const given = { ...query, ...headers }
     const keys = url.startsWith(SEARCH_PATH) ? [ADMIN_KEY, SEARCH_KEY] : [ADMIN_KEY]
-    if (given['x-algolia-application-id'] !== APP_ID || !keys.includes(given['x-algolia-api-key'])) {
+    if (
+      given['x-algolia-application-id'] !== APP_ID ||
+      !keys.includes(given['x-algolia-api-key'])
+    ) {
       throw failure(403, 'Invalid Application-ID or API key')
     }
   })

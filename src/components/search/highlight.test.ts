@@ -17,7 +17,11 @@ test('the runs always add up to the text', () => {
   const text = fc.string({ unit: 'grapheme' })
   fc.assert(
     fc.property(text, fc.array(fc.string({ maxLength: 1 })), (title, spellings) => {
-      expect(highlight(title, spellings).map((run) => run.text).join('')).toBe(title)
+      expect(
+        highlight(title, spellings)
+          .map((run) => run.text)
+          .join(''),
+      ).toBe(title)
     }),
     { seed: 6 },
   )
