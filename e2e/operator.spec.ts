@@ -1,0 +1,162 @@
+import { allReport, FIVE_REPORTERS, report } from '#server/testing/moderation'
+import { goBack, openTab, row, rows, rowTitles, screen } from './support/boards'
+import { choose, toast } from './support/moderation'
+import { expect, expectAccessible, signIn, test } from './support/test'
+
+const link = (page, name) => screen(page).getByRole('link', { name })
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+test('Olive deals with a spammer’s five accounts in one step from the queue', async ({
+  page,
+  server,
+}) => {
+  const [mina, ...five] = await server.members('Mina', ...FIVE_REPORTERS)
+  for (const account of five) await account.ask({ title: 'Best rates' })
+  await allReport(five, await mina.ask({ title: 'Beware of Best rates' }))
+  await signIn(page, await server.operator())
+  await expect(rowTitles(page)).toHaveCount(5)
+  await openTab(page, 'My')
+  await link(page, 'Operator').click()
+  await expect(link(page, 'Reports')).toContainText('1 hidden')
+  await expectAccessible(page)
+
+  await link(page, 'Reports').click()
+  await button(page, 'Suspend reporters').click()
+  await page.getByLabel('Also delete all their posts and comments').check()
+  await expectAccessible(page)
+  await button(page, 'Suspend 5 accounts').click()
+
+  await expect(toast(page, '5 deleted, 1 restored')).toBeVisible()
+  await expect(page.getByText('Nothing to review')).toBeVisible()
+  await goBack(page)
+  await expect(link(page, 'Reports')).toContainText('0 hidden')
+  await link(page, 'Log').click()
+  await expect(rows(page).filter({ hasText: 'Account suspended' })).toHaveCount(5)
+  await expectAccessible(page)
+  await goBack(page)
+  await goBack(page)
+  await openTab(page, 'Home')
+  await expect(rowTitles(page)).toHaveText(['Beware of Best rates'])
+})
+
+test('the queue shows markup as text, and what was edited as it was reported', async ({
+  page,
+  server,
+}) => {
+  const [mina, joon] = await server.members('Mina', 'Joon')
+  const markup = '<img src=x onerror=alert(1)>'
+  const post = await mina.ask({ body: markup })
+  await report(joon, post)
+  await report(mina, await joon.comment(post, 'Nonsense'), 'abuse')
+  await mina.patch(`/posts/${post.id}`, { body: 'Harmless' })
+  await signIn(page, await server.operator(), '/operator/queue')
+  const cards = page.getByRole('article')
+
+  await expect(cards).toContainText([new RegExp('Edited since.*<img src=x'), /Nonsense/])
+  await cards.last().getByRole('button', { name: 'Delete' }).click()
+  await choose(page, 'Delete')
+  await expect(cards).toHaveCount(1)
+  await button(page, 'Keep').click()
+  await expect(page.getByText('Nothing to review')).toBeVisible()
+  expect(await server.guest.all('/posts')).toMatchObject([{ reportCount: 0, commentCount: 0 }])
+})
+
+test('from a post Olive finds its author, suspends him and reinstates him', async ({
+  page,
+  server,
+}) => {
+  const [joon] = await server.members('Joon', 'Mina')
+  const post = await joon.ask()
+  await signIn(page, await server.operator(), `/posts/${post.id}`)
+  await button(page, 'Post options').click()
+  await choose(page, 'Manage author')
+  await expect(rows(page)).toHaveText([/Joon.*Posts 1/])
+
+  await page.getByRole('checkbox', { name: /Joon/ }).check()
+  await page.getByRole('searchbox').fill('oli')
+  await expect(page.getByRole('checkbox', { name: /Olive/ })).toBeDisabled()
+  await button(page, 'Suspend 1 selected').click()
+  await button(page, 'Suspend 1 account').click()
+  await expect(toast(page, 'Suspended.')).toBeVisible()
+  expect((await joon.get('/me')).suspended).toBe(true)
+
+  await page.getByRole('searchbox').fill('')
+  await button(page, 'Suspended').click()
+  await expect(rows(page)).toHaveText([/Joon.*Suspended/])
+  await expectAccessible(page)
+  await button(page, 'Reinstate Joon').click()
+  await expect(page.getByText('No such members')).toBeVisible()
+})
+
+test('an inquiry moves down the inbox once Olive has answered it', async ({ page, server }) => {
+  const mina = await server.member('Mina')
+  for (const title of ['Add Aoshima', 'Dark mode']) await mina.ask({ boardType: 'inquiry', title })
+  await signIn(page, await server.operator(), '/operator/inquiries')
+  await expect(rows(page)).toHaveText([/Unanswered.*Add Aoshima/, /Unanswered.*Dark mode/])
+  await expectAccessible(page)
+
+  await row(page, 'Add Aoshima').click()
+  await page.getByRole('textbox', { name: 'Your comment' }).fill('Done!')
+  await button(page, 'Send').click()
+  await expect(page.locator('[data-comment]')).toContainText('Done!')
+  await goBack(page)
+
+  await expect(rows(page)).toHaveText([/Unanswered.*Dark mode/, /Answered.*Add Aoshima/])
+})
+
+test('a banned word refuses a comment with the reason, until Olive removes it', async ({
+  page,
+  server,
+}) => {
+  const olive = await server.operator()
+  const post = await olive.ask()
+  await signIn(page, olive, '/operator/banned-words')
+  const field = page.getByLabel('New banned word')
+  await field.fill('casino')
+  await field.press('Enter')
+  await expect(rows(page)).toHaveText(['casino'])
+  await expect(field).toHaveValue('')
+  await expect(field).toHaveAttribute('aria-invalid', 'false')
+  await field.fill('CASINO')
+  await button(page, 'Add').click()
+  await expect(field).toHaveAccessibleDescription('This word is already on the list.')
+  await expectAccessible(page)
+
+  await page.goto(`/posts/${post.id}`)
+  await page.getByRole('textbox', { name: 'Your comment' }).fill('Try the Casino')
+  await button(page, 'Send').click()
+  await expect(page.getByText('“casino” is not allowed here.')).toBeVisible()
+
+  await page.goto('/operator/banned-words')
+  await button(page, 'Remove casino').click()
+  await expect(page.getByText('No banned words yet')).toBeVisible()
+})
+
+test('Olive adds a city, is stopped from doubling one, and renames hers', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, await server.operator(), '/operator/cities')
+  await button(page, 'Add a city').click()
+  await page.getByLabel('Korean name').fill('아오시마')
+  await page.getByLabel('English name').fill('osaka')
+  await button(page, 'Save').click()
+  await expect(page.getByLabel('English name')).toHaveAccessibleDescription(/already has a city/)
+  await expectAccessible(page)
+  await page.getByLabel('English name').fill('Aoshma')
+  await button(page, 'Save').click()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+
+  await page.getByRole('button', { name: /Aoshma/ }).click()
+  await page.getByLabel('English name').fill('Aoshima')
+  await button(page, 'Save').click()
+  await expect(page.getByRole('button', { name: /Aoshima/ })).toBeVisible()
+  await expectAccessible(page)
+  expect(await server.guest.city('JP', 'Aoshima')).toMatchObject({ nameKo: '아오시마' })
+})
+
+test('a member who types the Operator screen’s address lands on Home', async ({ page, server }) => {
+  await signIn(page, await server.member('Mina'))
+  await page.goto('/operator/queue')
+  await expect(page).toHaveURL('/home')
+})
