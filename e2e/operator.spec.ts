@@ -1,8 +1,9 @@
 import { allReport, FIVE_REPORTERS, report } from '#server/testing/moderation'
-import { goBack, openTab, row, rows, rowTitles, screen } from './support/boards'
+import { goBack, openTab, rowTitles, screen } from './support/boards'
 import { choose, toast } from './support/moderation'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
+const rows = (page) => screen(page).getByRole('listitem')
 const link = (page, name) => screen(page).getByRole('link', { name })
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 
@@ -95,7 +96,7 @@ test('an inquiry moves down the inbox once Olive has answered it', async ({ page
   await expect(rows(page)).toHaveText([/Unanswered.*Add Aoshima/, /Unanswered.*Dark mode/])
   await expectAccessible(page)
 
-  await row(page, 'Add Aoshima').click()
+  await link(page, 'Add Aoshima').click()
   await page.getByRole('textbox', { name: 'Your comment' }).fill('Done!')
   await button(page, 'Send').click()
   await expect(page.locator('[data-comment]')).toContainText('Done!')

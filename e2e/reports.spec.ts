@@ -23,7 +23,8 @@ test('Acceptance 7: five reporters hide a post, Restore brings it back, and the 
   await expect(screen(page).getByText(HIDDEN)).toBeVisible()
   await expect(title(page)).toHaveCount(0)
 
-  const operatorPage = await browser.newPage()
+  const operatorPhone = await browser.newContext()
+  const operatorPage = await operatorPhone.newPage()
   await signIn(operatorPage, olive, '/operator/queue')
   const card = operatorPage.getByRole('article').filter({ hasText: TITLE })
   await expect(card.getByRole('listitem')).toHaveText([
@@ -33,7 +34,7 @@ test('Acceptance 7: five reporters hide a post, Restore brings it back, and the 
   await expectAccessible(operatorPage)
   await card.getByRole('button', { name: 'Restore' }).click()
   await expect(operatorPage.getByText('Nothing to review')).toBeVisible()
-  await operatorPage.close()
+  await operatorPhone.close()
 
   await page.reload()
   await expect(title(page)).toBeVisible()

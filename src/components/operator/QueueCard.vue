@@ -101,7 +101,7 @@ article {
   min-height: var(--target);
   font-size: var(--text-secondary);
 
-  > :first-child {
+  > .account {
     flex: 1 1 8em;
   }
 

@@ -44,6 +44,7 @@ li {
 }
 
 .reason {
+  margin-inline-start: auto;
   font-size: var(--text-detail);
 }
 </style>

@@ -59,11 +59,9 @@ const suspension = useTemplateRef('suspension')
     </PagedList>
     <SuspensionModal ref="suspension" @suspended="chosen.clear()" />
     <template #footer>
-      <div class="actions">
-        <AppButton block :disabled="!chosen.size" @click="suspension?.open([...chosen.values()])">
-          {{ chosen.size ? t('suspendChosen', { count: chosen.size }) : t('chooseToSuspend') }}
-        </AppButton>
-      </div>
+      <AppButton block :disabled="!chosen.size" @click="suspension?.open([...chosen.values()])">
+        {{ chosen.size ? t('suspendChosen', { count: chosen.size }) : t('chooseToSuspend') }}
+      </AppButton>
     </template>
   </AppPage>
 </template>
@@ -71,9 +69,5 @@ const suspension = useTemplateRef('suspension')
 <style scoped lang="scss">
 .search {
   margin: 0 var(--gutter) 4px;
-}
-
-.actions {
-  padding: 10px var(--gutter);
 }
 </style>

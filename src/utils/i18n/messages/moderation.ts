@@ -51,7 +51,7 @@ export const t = defineMessages({
     blockConfirm: 'Block',
     blocked: '{name} is blocked.',
     blockedUsers: 'Blocked users',
-    blockedOn: 'Blocked on {date}',
+    blockedOn: 'Since {date}',
     unblock: 'Unblock',
     unblockNamed: 'Unblock {name}',
     unblocked: '{name} is unblocked.',
