@@ -1,0 +1,141 @@
+import { createClient } from '#server/testing/client'
+import { suspend } from '#server/testing/moderation'
+import { button, expectOnMyAs, field, link, signOut } from './support/accounts'
+import { expect, expectAccessible, signIn, test } from './support/test'
+
+const openTab = (page, name: string) => page.getByRole('tab', { name }).click()
+
+async function confirmDeletion(page) {
+  await button(page, 'Delete account').click()
+  await button(page.getByRole('alertdialog'), 'Delete').click()
+}
+
+test('Mina renames herself, and her old post shows it', async ({ page, server }) => {
+  const [mina] = await server.members('Mina', 'Jun')
+  await mina.ask({ title: 'Osaka in March' })
+  await signIn(page, mina, '/my')
+  await expectOnMyAs(page, 'Mina')
+  await expectAccessible(page)
+
+  await page.getByRole('link', { name: 'Edit profile' }).click()
+  await field(page, 'Nickname').fill('jun')
+  await button(page, 'Save').click()
+  await expect(field(page, 'Nickname')).toHaveAccessibleDescription('This nickname is taken.')
+  await expectAccessible(page)
+  await field(page, 'Nickname').fill('<b>바다좋아</b>')
+  await button(page, 'Save').click()
+  await expectOnMyAs(page, '<b>바다좋아</b>')
+
+  await link(page, 'My posts').click()
+  await page.getByRole('link', { name: 'Osaka in March' }).click()
+  await expect(page.getByRole('article').getByText('<b>바다좋아</b>')).toBeVisible()
+})
+
+test('the language that Mina picks lasts, and her account follows it for push', async ({
+  page,
+  server,
+}) => {
+  const mina = await server.member('Mina')
+  const accountLanguage = async () => (await mina.get('/me')).language
+  await signIn(page, mina, '/my')
+  await expect.poll(accountLanguage).toBe('en')
+
+  await page.getByRole('button', { name: 'Language' }).click()
+  await button(page, '한국어').click()
+
+  await expect(link(page, '내 댓글')).toBeVisible()
+  await expect.poll(accountLanguage).toBe('ko')
+  await page.reload()
+  await expect(link(page, '내 댓글')).toBeVisible()
+})
+
+test('a guest finds the language and the legal pages in My', async ({ page }) => {
+  await page.goto('/my')
+  await expect(page.getByRole('button', { name: 'Language' })).toBeVisible()
+  await expect(link(page, 'Delete account')).toBeHidden()
+  await expectAccessible(page)
+
+  await link(page, 'Privacy policy').click()
+  await expect(page).toHaveURL('/about/privacy')
+})
+
+test('My shows a new role or a suspension without another sign-in', async ({ page, server }) => {
+  const [mina, olive] = [await server.member('Mina'), await server.operator()]
+  await signIn(page, mina, '/my')
+  await expectOnMyAs(page, 'Mina')
+  await expect(link(page, 'Operator')).toBeHidden()
+
+  await suspend(olive, [mina])
+  await openTab(page, 'Home')
+  await openTab(page, 'My')
+  await expect(page.getByText('Your account is suspended')).toBeVisible()
+
+  await server.run('operator', 'grant', 'Mina')
+  await page.reload()
+  await expect(link(page, 'Operator')).toBeVisible()
+})
+
+test('signing out ends the token on the server, and works offline too', async ({
+  page,
+  context,
+  server,
+}) => {
+  const mina = await server.member('Mina')
+  const stored = () => page.evaluate(() => localStorage.getItem('session'))
+  await signIn(page, mina, '/my')
+  const device = createClient(server.url, JSON.parse(await stored()).token)
+
+  await signOut(page)
+  expect((await device.attempt('GET', '/me')).status).toBe(401)
+
+  await signIn(page, mina, '/my')
+  await button(page, 'Sign out').click()
+  await expect(page.getByRole('alertdialog')).toBeVisible()
+  await context.setOffline(true)
+  await button(page.getByRole('alertdialog'), 'Sign out').click()
+  await expect(link(page, 'Sign in')).toBeVisible()
+  expect(await stored()).toBeNull()
+})
+
+test('Mina deletes her account, and her question stays as “Deleted user”', async ({
+  page,
+  server,
+}) => {
+  const mina = await server.member('Mina')
+  await mina.ask({ title: 'Osaka in March' })
+  await signIn(page, mina, '/my')
+  await link(page, 'Delete account').click()
+  await expect(page.getByRole('heading', { name: 'Before you go' })).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, 'Delete account').click()
+  await button(page, 'Cancel').click()
+  await expect(page.getByRole('alertdialog')).toBeHidden()
+  expect((await mina.attempt('GET', '/me')).status).toBe(200)
+
+  await confirmDeletion(page)
+  await expect(page).toHaveURL('/home')
+  await openTab(page, 'My')
+  await expect(link(page, 'Sign in')).toBeVisible()
+  await openTab(page, 'Home')
+  await page.getByRole('link', { name: 'Osaka in March' }).click()
+  await expect(page.getByRole('article').getByText('Deleted user')).toBeVisible()
+})
+
+test('Jun takes everything that he posted with him', async ({ page, server }) => {
+  const jun = await server.member('Jun')
+  const post = await jun.ask()
+  await signIn(page, jun, '/my/delete')
+
+  await page.getByRole('checkbox', { name: 'Also delete everything I posted' }).check()
+  await confirmDeletion(page)
+
+  await expect(page.getByText('Your account is deleted')).toBeVisible()
+  expect((await server.guest.attempt('GET', `/posts/${post.id}`)).status).toBe(404)
+})
+
+test('Olive, the only operator, is told why she cannot leave', async ({ page, server }) => {
+  await signIn(page, await server.operator(), '/my/delete')
+  await confirmDeletion(page)
+  await expect(page.getByText('You are the only operator')).toBeVisible()
+})
