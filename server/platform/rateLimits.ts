@@ -10,6 +10,7 @@ export const RATE_LIMITS = {
   uploads: { max: 60, windowMs: 30 * MINUTE },
   reports: { max: 20, windowMs: DAY },
   signUps: { max: 30, windowMs: HOUR },
+  passwordAttempts: { max: 300, windowMs: 10 * MINUTE },
   passwordResets: { max: 5, windowMs: HOUR },
   socialSignIns: { max: 120, windowMs: 10 * MINUTE },
 } as const
