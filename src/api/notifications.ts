@@ -16,9 +16,10 @@ const unreadKey = viewerKey('notifications', 'unread')
 export const refreshNotifications = () => invalidate('notifications')
 
 async function fetchUnreadCount() {
-  const known = queryClient.getQueryData<number>(unreadKey) ?? 0
+  const known = queryClient.getQueryData<number>(unreadKey)
   const { count } = await api.get<UnreadCount>('/notifications/unreadCount')
-  if (count !== known) void queryClient.invalidateQueries({ queryKey: listKey })
+  if (known !== undefined && count !== known)
+    void queryClient.invalidateQueries({ queryKey: listKey })
   return count
 }
 

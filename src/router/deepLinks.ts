@@ -1,14 +1,22 @@
-import type { Router } from 'vue-router'
-import { onLinkOpened } from '@/utils/device/appLifecycle'
-import { pathForLink } from './linkRoutes'
+import { APP_SCHEME } from '#contract/nativeApp'
+import { ROUTE_PATHS } from '@/utils/routes'
 
-export function followDeepLinks(router: Router): Promise<void> {
-  return onLinkOpened((link) => {
-    const path = pathForLink(link)
-    if (!path) return
-    // Back must not lead to the sign-in screen that has just been completed.
-    const finishesSignIn =
-      router.resolve(path).name === 'socialReturn' && router.currentRoute.value.name === 'signIn'
-    void (finishesSignIn ? router.replace(path) : router.push(path))
-  })
+// Not `new URL`: older Android web views find no host in a custom scheme.
+const APP_LINK = new RegExp(`^${APP_SCHEME}:/+(.*)$`, 'i')
+const WEB_LINK = /^https?:\/\/[^/?#]+\/+(.*)$/i
+
+const SERVER_PAGES: [page: RegExp, screen: string][] = [
+  [/^\/p\/([^/?#]+)/, ROUTE_PATHS.post],
+  [/^\/b\/([^/?#]+)/, ROUTE_PATHS.benefit],
+  [/^\/emergency\b/, ROUTE_PATHS.emergency],
+]
+
+/** The app's own path for a link to the app or to one of the server's pages, query included. */
+export function pathForLink(link: string): string | undefined {
+  const rest = (APP_LINK.exec(link) ?? WEB_LINK.exec(link))?.[1]
+  if (!rest) return undefined
+  return SERVER_PAGES.reduce(
+    (path, [page, screen]) => path.replace(page, screen.replace(':id', '$$1')),
+    `/${rest}`,
+  )
 }

@@ -8,12 +8,14 @@ import { onResume } from '@/utils/device/appLifecycle'
 import { isOnline } from '@/utils/device/network'
 import { listenToPush } from '@/utils/device/push'
 import { routeTo } from '@/utils/routes'
+import { openFromOutside } from './openFromOutside'
 
 /** Keeps this phone registered for its account's pushes, and opens the one that is tapped. */
 export async function followPush(router: Router): Promise<void> {
   function open({ notificationId, postId, commentId }: Partial<PushData>) {
     if (notificationId && currentUser.value) void markRead(notificationId)
-    if (postId) void router.push(routeTo('post', { id: postId }, { comment: commentId }))
+    if (postId)
+      void openFromOutside(router, routeTo('post', { id: postId }, { comment: commentId }))
   }
 
   await listenToPush({

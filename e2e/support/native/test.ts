@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test'
 import { PASSWORD } from '#server/testing/process'
 import { startFcmStandIn } from '#server/testing/standIns/fcm'
+import { screen } from '../boards'
 import { test as base, expect } from '../test'
 import { Phone } from './phone'
 
@@ -27,8 +27,6 @@ export const test = base.extend({
   },
 })
 
-export const openTab = (app: Page, name: string) => app.getByRole('tab', { name }).click()
-
 /** Starts the app, signs in through its form, and ends on Home. */
 export async function launchAs(phone: Phone, member: { email: string }) {
   const app = await phone.launch('travelcommunity://sign-in?next=/home')
@@ -36,6 +34,7 @@ export async function launchAs(phone: Phone, member: { email: string }) {
   await app.locator('input[type=password]').fill(PASSWORD)
   await app.keyboard.press('Enter')
   await expect(app).toHaveURL('https://localhost/home')
+  await expect(screen(app)).toHaveCount(1)
   return app
 }
 

@@ -23,7 +23,7 @@ export const t = defineMessages({
   },
   en: {
     title: 'Notifications',
-    markAllRead: 'Read all',
+    markAllRead: 'Mark all read',
     unread: 'Unread',
     bellUnread: 'Notifications, {count} unread',
     empty: 'No notifications yet',

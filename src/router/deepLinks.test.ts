@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { pathForLink } from './linkRoutes'
+import { pathForLink } from './deepLinks'
 
 test.for([
   ['https://travel.example/p/81f2', '/posts/81f2'],
