@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
+import { firstVisitChunks } from './scripts/vite/chunks.ts'
 import { headStart } from './scripts/vite/headStart.ts'
 import { inlineIcons } from './scripts/vite/inlineIcons.ts'
 import { installableApp } from './scripts/vite/installableApp.ts'
@@ -11,7 +12,13 @@ const DEV_SERVER = 'http://127.0.0.1:3000'
 export default defineConfig({
   plugins: [vue(), inlineIcons(), pictures(), headStart(), installableApp()],
   cacheDir: '.cache/vite',
-  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+  resolve: {
+    alias: {
+      '@': fileURLToPath(new URL('src', import.meta.url)),
+      // The same element, without a second copy of its runtime.
+      'ionicons/components/ion-icon.js': '@ionic/core/components/ion-icon.js',
+    },
+  },
   define: {
     __VUE_I18N_FULL_INSTALL__: false,
     __VUE_I18N_LEGACY_API__: false,
@@ -24,7 +31,11 @@ export default defineConfig({
     // What counts is the first visit as a whole, and a browser test holds that.
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
-      output: { entryFileNames: 'assets/app-[hash].js' },
+      checks: { pluginTimings: false },
+      output: {
+        entryFileNames: 'assets/app-[hash].js',
+        codeSplitting: firstVisitChunks(),
+      },
       treeshake: {
         // Ionic ships whole unless its components are known to be free of side effects.
         moduleSideEffects: [{ test: /@ionic[\\/]core[\\/]components/, sideEffects: false }],

@@ -1,5 +1,6 @@
 import { uploadPhoto } from '#server/testing/media/uploads'
 import { allReport, FIVE_REPORTERS } from '#server/testing/moderation'
+import { BUDGET } from '@/api/offline/eviction'
 import { PASSWORD } from '#server/testing/process'
 import {
   askMany,
@@ -63,6 +64,7 @@ test('Acceptance 10: offline and after a reload, a bookmarked post opens with it
 
   await row(page, 'Airport bus stop').click()
   await expect(page.getByText('The last one leaves at 23:00.')).toBeVisible()
+  await expect(screen(page)).toHaveCount(1)
   await expect(screen(page)).toContainText('Take exit 4.')
   await expect.poll(() => loadedPhotos(page)).toBe(2)
 })
@@ -153,7 +155,8 @@ test('browsing many boards stays within bounds and never pushes a bookmark out',
   }
 
   await expectNotStored(page, 'posts_board_scope_JP.json')
-  expect((await everythingStored(page)).match(/posts_board_/g).length).toBeLessThanOrEqual(90)
+  const storedBoards = async () => (await everythingStored(page)).match(/posts_board_/g).length
+  await expect.poll(storedBoards).toBeLessThanOrEqual(BUDGET.browsedFiles)
   await expectStored(page, `post_${post.id}.json`)
 })
 

@@ -2,6 +2,7 @@ import type { InfiniteData } from '@tanstack/vue-query'
 import type { CommentPage } from '#contract/schemas/comments'
 import type { Page } from '#contract/schemas/common'
 import type { HiddenPost, Post, PostDetail } from '#contract/schemas/posts'
+import { takeTurns } from '#contract/turns'
 import { files } from '@/utils/device/files'
 import { api, request } from '../client'
 import { hasCode } from '../errors'
@@ -80,13 +81,13 @@ async function saveList() {
   return { posts: postsIn(list), isWhole: !list.pages.at(-1)?.nextCursor }
 }
 
-const tasks = new Map<string, Promise<unknown>>()
+const queues = new Map<string, ReturnType<typeof takeTurns>>()
 
 /** One task at a time for each post, so that a quick second tap cannot overtake the first. */
 function inTurn(id: string, task: () => Promise<unknown>) {
-  const done = (tasks.get(id) ?? Promise.resolve()).catch(() => undefined).then(task)
-  tasks.set(id, done)
-  return done
+  const queue = queues.get(id) ?? takeTurns()
+  queues.set(id, queue)
+  return queue(task)
 }
 
 /** Call once the server has taken the change. What fails is made up for by `syncBookmarks`. */

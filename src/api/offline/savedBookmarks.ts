@@ -1,3 +1,4 @@
+import { takeTurns } from '#contract/turns'
 import { files } from '@/utils/device/files'
 import { personalStorage } from '../personalStorage'
 import { viewerId } from '../session'
@@ -8,18 +9,19 @@ type Versions = Record<string, string | null>
 
 const KEY = 'savedBookmarks'
 
-export const savedVersions = async () => (await personalStorage.get<Versions>(KEY)) ?? {}
+export const savedVersions = async (): Promise<Versions> => ({
+  ...(await personalStorage.get<Versions>(KEY)),
+})
 
-let lastChange: Promise<unknown> = Promise.resolve()
+const inTurn = takeTurns()
 
 /** `undefined` takes the post off the record. */
 export function recordVersion(postId: string, version: string | null | undefined) {
   const owner = viewerId.value
-  lastChange = lastChange.then(async () => {
+  return inTurn(async () => {
     const versions = { ...(await savedVersions()), [postId]: version }
     if (owner === viewerId.value) await personalStorage.set(KEY, versions)
   })
-  return lastChange
 }
 
 export async function photoFiles() {

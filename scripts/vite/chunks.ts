@@ -1,0 +1,37 @@
+import { resolve } from 'node:path'
+import { normalizePath, type Rolldown } from 'vite'
+
+type Graph = Pick<Rolldown.ChunkingContext, 'getModuleInfo'>
+
+const OVERLAY_ENTRY = /ion-(modal|alert|action-sheet)\.js$/
+
+/** The files, and all that they import statically. */
+function importsOf(files: string[], graph: Graph) {
+  const ids = new Set(files.map((file) => normalizePath(resolve(file))))
+  for (const id of ids) graph.getModuleInfo(id)?.importedIds.forEach((each) => ids.add(each))
+  return ids
+}
+
+/** `@ionic/vue` imports these too, though nothing uses them at the start. */
+function isOverlay(id: string, graph: Graph) {
+  return [id, ...(graph.getModuleInfo(id)?.importers ?? [])].some((each) =>
+    OVERLAY_ENTRY.test(each),
+  )
+}
+
+/** Left alone, a first visit fetches sixty small files, whose headers outweigh them. */
+export function firstVisitChunks(): Rolldown.CodeSplittingOptions {
+  let atStart: Set<string> | undefined
+  let whenIdle: Set<string> | undefined
+
+  function name(id: string, graph: Graph) {
+    atStart ??= importsOf(['index.html'], graph)
+    whenIdle ??= importsOf(['src/views/PostDetailView.vue', 'src/api/offline/upkeep.ts'], graph)
+    if (isOverlay(id, graph)) return null
+    if (atStart.has(id)) return 'app'
+    if (whenIdle.has(id)) return 'post'
+    return id.includes('@capacitor/filesystem') ? 'files' : null
+  }
+
+  return { includeDependenciesRecursively: false, groups: [{ name }] }
+}
