@@ -20,12 +20,8 @@ const body = `일본의 긴급지진속보는 강한 흔들림이 오기 겨우 
 
 ## 도움을 청할 곳
 
-| 어디에 | 전화 |
-| --- | --- |
-| 구급차·소방 | [119](tel:119) |
-| 경찰 | [110](tel:110) |
-| 일본정부관광국 콜센터(24시간, 한국어) | [050-3816-2787](tel:05038162787) |
-| 같은 곳, 일본 밖에서 | [+81-50-3816-2787](tel:+815038162787) |
+- 구급차와 소방은 [119](tel:119), 경찰은 [110](tel:110)이에요.
+- 일본정부관광국 콜센터 [050-3816-2787](tel:05038162787)은 24시간 한국어로 답해요. 일본 밖에서는 [+81-50-3816-2787](tel:+815038162787)로 거세요.
 
 콜센터 번호는 2020년 자료에서 가져왔어요. 재난 알림을 한국어로 보내 주는 **Safety tips** 앱도 떠나기 전에 설치해 두세요.
 
@@ -57,12 +53,8 @@ const bodyEn = `Japan’s early warning sounds on phones, TV and radio only seco
 
 ## Who to call
 
-| Who | Number |
-| --- | --- |
-| Ambulance and fire | [119](tel:119) |
-| Police | [110](tel:110) |
-| JNTO visitor hotline (24 hours, answers in Korean) | [050-3816-2787](tel:05038162787) |
-| The same, from abroad | [+81-50-3816-2787](tel:+815038162787) |
+- Ambulance and fire are [119](tel:119), and police is [110](tel:110).
+- JNTO’s 24-hour visitor hotline answers in Korean: [050-3816-2787](tel:05038162787), or [+81-50-3816-2787](tel:+815038162787) from abroad.
 
 The hotline number comes from a 2020 source. Before you leave, install the **Safety tips** app, which sends disaster alerts in Korean.
 

@@ -5,14 +5,15 @@ const ko = `여행 커뮤니티는 서비스를 운영하는 데 필요한 정�
 | 정보 | 이유 |
 | --- | --- |
 | 닉네임, 프로필 사진, 언어와 알림 설정 | 프로필을 보여 주고 알림을 보내요. |
-| 태어난 해, 가입하며 동의한 때 | 만 14세 이상인지 확인해요. |
-| 이메일과 비밀번호의 해시, 또는 카카오·Google·Apple의 계정 식별자 | 로그인과 비밀번호 재설정에 써요. |
+| 태어난 해, 가입한 날 | 만 14세 이상인지 확인해요. |
+| 이메일 주소, 비밀번호의 해시 | 이메일 로그인과 비밀번호 재설정에 써요. |
+| 카카오, Google, Apple의 계정 식별자 | 그 방법으로 로그인할 때 써요. |
 | 로그인 토큰의 해시, Apple 갱신 토큰 | 로그인을 유지하고, 탈퇴할 때 Apple 연결을 끊어요. |
 | 글, 댓글, 사진, 동영상, 문의 | 게시판에 보여 줘요. |
 | 좋아요, 북마크, 차단, 알림 목록 | 그 기능을 제공해요. |
 | 신고와 신고된 글의 사본, 운영자의 조치 기록 | 신고를 검토하고 기록을 남겨요. |
 | 기기의 푸시 토큰과 종류(iOS, Android) | 허용한 기기에 알림을 보내요. |
-| IP 주소와 요청 기록 | 남용을 막고 장애를 살펴요. |
+| 계정, IP 주소, 이메일의 해시별 시도 횟수 | 도배와 비밀번호 추측을 막아요. 잠시 보관한 뒤 지워요. |
 
 사진과 동영상은 저장하기 전에 촬영 위치와 카메라 정보를 지워요.
 
@@ -20,7 +21,7 @@ const ko = `여행 커뮤니티는 서비스를 운영하는 데 필요한 정�
 
 - **누구나:** 닉네임, 프로필 사진, 문의가 아닌 글과 댓글. 공유 링크와 검색 엔진으로도 볼 수 있어요.
 - **나와 운영자:** 문의, 검토를 기다리며 숨겨진 글.
-- **운영자:** 신고한 사람과 그 계정의 가입 시기.
+- **운영자:** 회원의 가입 시기와 정지 여부, 누가 무엇을 신고했는지.
 
 ## 3. 외부 서비스
 
@@ -38,7 +39,7 @@ const ko = `여행 커뮤니티는 서비스를 운영하는 데 필요한 정�
 
 - **지운 글과 댓글**은 바로 보이지 않게 되고, 30일 뒤 내용과 파일, 신고에 남은 사본까지 지워요.
 - **올려 두고 쓰지 않은 파일**은 7일 뒤 지워요.
-- **계정을 삭제하면** 프로필, 이메일과 로그인 정보, 프로필 사진, 토큰, 문의, 좋아요, 북마크, 차단 목록을 바로 지우고 카카오와 Apple 연결을 끊어요. 공개된 글과 댓글은 함께 지우기를 고르지 않으면 ‘탈퇴한 사용자’의 이름으로 남아요.
+- **계정을 삭제하면** 프로필, 이메일과 로그인 정보, 프로필 사진, 토큰, 문의, 좋아요, 북마크, 차단과 알림 목록을 바로 지우고 카카오와 Apple 연결을 끊어요. 공개된 글과 댓글은 함께 지우기를 고르지 않으면 ‘탈퇴한 사용자’의 이름으로 남아요. 내가 한 신고와 운영자의 조치 기록도 이름 없이 남아요.
 - **정지된 계정을 삭제할 때만**, 다시 가입하지 못하도록 로그인 정보를 비밀 키로 해시한 값을 남겨요.
 - 백업과 서버 로그에 있는 사본은 운영자가 그것을 폐기할 때 사라져요.
 
@@ -57,14 +58,15 @@ const en = `Travel Community keeps only what it needs to run. It has no advertis
 | Data | Why |
 | --- | --- |
 | Nickname, avatar, language and notification setting | To show your profile and send alerts |
-| Birth year, and when you signed up and consented | To check that you are 14 or older |
-| E-mail address and password hash, or your Kakao, Google or Apple account identifier | To sign you in and reset a password |
+| Birth year, and the day you signed up | To check that you are 14 or older |
+| E-mail address, and a hash of your password | To sign you in by e-mail and reset a password |
+| Your Kakao, Google or Apple account identifier | To sign you in that way |
 | Hashes of sign-in tokens; Apple’s refresh token | To keep you signed in, and to revoke Apple access when you leave |
 | Posts, comments, photos, videos and inquiries | To show them on the boards |
 | Likes, bookmarks, blocks and alerts | To provide those features |
 | Reports, a copy of the reported text, and the log of operator actions | To review reports and keep a record |
 | Your device’s push token and kind (iOS or Android) | To send alerts where you allow them |
-| IP address and request logs | To limit abuse and find faults |
+| Counts of attempts by account, IP address and hashed e-mail address | To stop flooding and password guessing; kept only briefly |
 
 Location and camera data are removed from photos and videos before they are stored.
 
@@ -72,7 +74,7 @@ Location and camera data are removed from photos and videos before they are stor
 
 - **Anyone:** your nickname, avatar, and posts and comments other than inquiries. That includes shared links and search engines.
 - **You and the operators:** your inquiries, and posts hidden pending review.
-- **The operators:** who made a report, and how old their account is.
+- **The operators:** when you joined, whether you are suspended, and what you have reported.
 
 ## 3. Outside services
 
@@ -90,7 +92,7 @@ Each receives the following only if the operator has set it up. Their servers ma
 
 - **A deleted post or comment** disappears at once. Its text and files, and the copies in reports, are purged after 30 days.
 - **An upload that you never used** is erased after seven days.
-- **Deleting your account** at once erases your profile, e-mail address and sign-in details, avatar, tokens, inquiries, likes, bookmarks and blocks, and revokes Kakao and Apple access. Public posts and comments stay as “Deleted user”, unless you choose to delete them too.
+- **Deleting your account** at once erases your profile, e-mail address and sign-in details, avatar, tokens, inquiries, likes, bookmarks, blocks and alerts, and revokes Kakao and Apple access. Public posts and comments stay as “Deleted user”, unless you choose to delete them too. Your reports, and the log of operator actions, stay without your name.
 - **For a suspended account alone,** a keyed hash of its sign-in identity is kept after deletion, so that it cannot sign up again.
 - Copies in backups and server logs last until the operator discards those.
 

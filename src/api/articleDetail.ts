@@ -7,13 +7,19 @@ import { usePost } from './postDetail'
 
 /** An article for its own screen: the server's when it can be had, or else the phone's copy. */
 export function useArticle(id: string) {
-  const { query, post, isGone, isWithheld } = usePost(id)
+  const { query, post, ...state } = usePost(id)
   const { headlines } = useArticleHeadlines()
   const ownCopy = computedAsync(() => readCopy(id))
 
+  // A member's post is plain text, so its id must not get it shown as Markdown.
+  const isGone = computed(
+    () => state.isGone.value || state.isWithheld.value || post.value?.isArticle === false,
+  )
+
   const article = computed(() => {
+    if (isGone.value) return undefined
     // Once the headlines have dropped it, an operator has deleted it.
-    const isListed = !isGone.value && headlines.value.some((headline) => headline.id === id)
+    const isListed = headlines.value.some((headline) => headline.id === id)
     const copy = isListed ? ownCopy.value : undefined
     if (!post.value || !copy) return post.value ?? copy
 
@@ -22,5 +28,5 @@ export function useArticle(id: string) {
     return isRevisedSince ? { ...copy, liked, bookmarked, likeCount } : post.value
   })
 
-  return { query, article, isGone: computed(() => isGone.value || isWithheld.value) }
+  return { query, article, isGone }
 }

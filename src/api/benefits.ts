@@ -1,5 +1,5 @@
 import { useQuery, type InfiniteData } from '@tanstack/vue-query'
-import { useNow } from '@vueuse/core'
+import { useIntervalFn, useNow } from '@vueuse/core'
 import { computed, reactive, toRefs, toValue, type MaybeRefOrGetter } from 'vue'
 import { benefitState } from '#contract/benefits'
 import type { Benefit } from '#contract/schemas/benefits'
@@ -15,7 +15,7 @@ export const benefitsKey = (...parts: unknown[]) => sharedKey('benefits', ...par
 
 /** Gives a deal's state, and keeps it right when a day ends with the screen open. */
 export function useBenefitState() {
-  const now = useNow({ interval: CLOCK_TICK_MS })
+  const now = useNow({ scheduler: (tick) => useIntervalFn(tick, CLOCK_TICK_MS) })
   return (benefit: Benefit) => benefitState(benefit, now.value)
 }
 

@@ -10,6 +10,7 @@ import AppPage from '@/components/base/AppPage.vue'
 import ChipRow from '@/components/base/ChipRow.vue'
 import EmptyState from '@/components/base/EmptyState.vue'
 import PagedList from '@/components/base/PagedList.vue'
+import SectionTitle from '@/components/base/SectionTitle.vue'
 import BenefitCard from '@/components/benefit/BenefitCard.vue'
 import ScopeButton from '@/components/place/ScopeButton.vue'
 import { t } from '@/utils/i18n/messages/guides'
@@ -39,6 +40,7 @@ const benefits = useRunningBenefits(country)
         </AppChip>
       </ChipRow>
     </template>
+    <SectionTitle class="heading" :title="t('partnerDeals')" />
     <PagedList :list="benefits" spaced>
       <template #default="{ item }">
         <BenefitCard :benefit="item" :to="routeTo('benefit', { id: item.id })" />
@@ -55,3 +57,9 @@ const benefits = useRunningBenefits(country)
     </PagedList>
   </AppPage>
 </template>
+
+<style scoped lang="scss">
+.heading {
+  margin-top: -8px;
+}
+</style>

@@ -1,15 +1,17 @@
 <script setup lang="ts">
 import { IonIcon } from '@ionic/vue'
-import { cloudOfflineOutline, globeOutline } from 'ionicons/icons'
+import { alertCircle, cloudOfflineOutline, globeOutline } from 'ionicons/icons'
 import { computed, ref } from 'vue'
 import { COMPILED_ON } from '#content/articles/catalog'
 import { TRAVEL_SAFETY_URL } from '#content/emergency/numbers'
 import { EMERGENCY_TEXTS } from '#content/emergency/texts'
+import { NOTICES } from '#content/notices'
 import { headlineTitle, helpsInEmergency } from '#contract/articles'
 import { useArticleHeadlines } from '@/api/articleHeadlines'
 import { countryName } from '@/api/places'
 import { currentScope } from '@/api/scope'
 import { TOPIC_ICONS } from '@/components/article/topicIcons'
+import AppNotice from '@/components/base/AppNotice.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import ListRow from '@/components/base/ListRow.vue'
 import ListSection from '@/components/base/ListSection.vue'
@@ -36,6 +38,7 @@ const guides = computed(() =>
 <template>
   <AppPage :title="words.title" padded>
     <div class="stack emergency">
+      <AppNotice tone="danger" :icon="alertCircle">{{ NOTICES[language].emergency }}</AppNotice>
       <p class="detail offline">
         <IonIcon :icon="cloudOfflineOutline" aria-hidden="true" />
         {{ t('worksOffline') }}

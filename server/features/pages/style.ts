@@ -3,7 +3,7 @@ export const STYLE = `
 :root{color-scheme:light dark;--ground:#f3f5f7;--card:#fff;--text:#14202b;--muted:#5b6875;--line:#e4e8ec;--accent:#0b7a75;--on-accent:#fff;--soft:#e9f6f4;--danger:#c8321e;--danger-soft:#fef1ee}
 @media(prefers-color-scheme:dark){:root{--ground:#0e151b;--card:#182129;--text:#eaf0f4;--muted:#9daab6;--line:#2a3641;--accent:#4cc7bd;--on-accent:#06211f;--soft:#143534;--danger:#ff8873;--danger-soft:#38201d}}
 *{box-sizing:border-box}
-body{max-width:42rem;margin:0 auto;background:var(--ground);color:var(--text);font:1rem/1.6 system-ui,-apple-system,"Apple SD Gothic Neo","Noto Sans KR",sans-serif;word-break:keep-all;overflow-wrap:anywhere}
+body{max-width:42rem;margin:0 auto;background:var(--ground);color:var(--text);font:1rem/1.6 -apple-system,"Apple SD Gothic Neo",Roboto,"Noto Sans KR","Noto Sans CJK KR",system-ui,sans-serif;word-break:keep-all;overflow-wrap:anywhere}
 a{color:var(--accent)}
 a:active{opacity:.7}
 h1{margin:.25rem 0 .5rem;font-size:1.375rem;line-height:1.35}
@@ -16,7 +16,7 @@ blockquote{margin:.75rem 0;padding:.5rem 1rem;border-radius:14px;background:var(
 table{width:100%;margin:.75rem 0;border-collapse:collapse;font-size:.9375rem}
 th,td{min-width:5rem;padding:.6rem .5rem .6rem 0;border-bottom:1px solid var(--line);text-align:left;vertical-align:top}
 th,.detail{color:var(--muted);font-size:.8125rem}
-img,video{display:block;width:100%;height:auto;max-height:80vh;margin:.5rem 0;border-radius:14px;background:var(--ground);object-fit:contain}
+img,video{display:block;width:100%;height:auto;max-height:80vh;margin:.75rem 0;border-radius:14px;background:var(--ground);object-fit:contain}
 header,footer{display:flex;flex-wrap:wrap;align-items:center;gap:0 1rem;padding:.25rem 1rem}
 header{justify-content:space-between}
 header a,footer a,nav a{display:inline-flex;align-items:center;min-height:44px;text-decoration:none}
@@ -33,7 +33,7 @@ nav a{padding:0 1rem;border-radius:22px;background:var(--ground);color:var(--tex
 .answer{padding:.5rem 0;border-top:1px solid var(--line)}
 .answer p{margin:.25rem 0}
 .accepted{margin-bottom:.5rem;padding:.75rem 1rem;border:0;border-radius:14px;background:var(--soft)}
-.button{display:block;margin:.5rem 0;padding:.7rem 1rem;border-radius:14px;background:var(--accent);color:var(--on-accent);font-weight:700;text-align:center;text-decoration:none}
+.button{display:block;margin:.75rem 0;padding:.7rem 1rem;border-radius:14px;background:var(--accent);color:var(--on-accent);font-weight:700;text-align:center;text-decoration:none}
 .actions{display:flex;flex-wrap:wrap;gap:0 .5rem;margin-top:.75rem}
 .actions a{flex:1 1 8rem;margin:.25rem 0;padding-inline:.5rem;font-size:.9375rem}
 .quiet{background:var(--soft);color:var(--accent)}
@@ -41,7 +41,7 @@ nav a{padding:0 1rem;border-radius:22px;background:var(--ground);color:var(--tex
 .warning{background:var(--danger-soft);font-size:.875rem}
 .warning a{color:var(--danger);white-space:nowrap;font-weight:700}
 .row{display:block;margin-top:.25rem;padding:.6rem 0}
-.numbers{display:grid;grid-template-columns:repeat(auto-fit,minmax(5rem,1fr));gap:.5rem}
-.numbers a{padding:.6rem .25rem;border-radius:14px;background:var(--ground);color:var(--text);font-size:.875rem;text-align:center;text-decoration:none}
+.numbers{display:flex;flex-wrap:wrap;gap:.5rem}
+.numbers a{flex:1 1 max(26%,4.5rem);padding:.6rem .25rem;border-radius:14px;background:var(--ground);color:var(--text);font-size:.875rem;text-align:center;text-decoration:none}
 .numbers b{display:block;color:var(--danger);font-size:1.625rem;line-height:1.3}
 `.replaceAll('\n', '')

@@ -70,6 +70,7 @@ watchPostEffect(() => {
 
   a[href^='tel:'] {
     font-weight: 700;
+    white-space: nowrap;
   }
 
   blockquote {

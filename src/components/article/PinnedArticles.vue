@@ -53,6 +53,11 @@ ul {
   padding-inline: var(--gutter);
   list-style: none;
   scrollbar-width: none;
+
+  // A mouse cannot swipe.
+  @media (pointer: fine) {
+    scrollbar-width: thin;
+  }
 }
 
 li {

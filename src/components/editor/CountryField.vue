@@ -14,7 +14,7 @@ const isPicking = ref(false)
 </script>
 
 <template>
-  <FormField v-slot="{ control }" :label="t('country')" :error>
+  <FormField v-slot="{ control }" :label="t('country')" :error="error && t('countryNeeded')">
     <button
       v-bind="control"
       type="button"

@@ -13,7 +13,8 @@ export const t = defineMessages({
     noBenefits: '등록한 혜택이 없어요',
     noBenefitsHint: '제휴 업체의 혜택을 등록하면 그 기간에 혜택 탭에 나와요.',
     country: '나라',
-    chooseCountry: '나라를 골라 주세요',
+    chooseCountry: '나라 고르기',
+    countryNeeded: '나라를 골라 주세요.',
     topic: '주제',
     topicHint: '아이콘이 정해져요. 여권, 재난, 투어, 날씨, 건강은 긴급 도움에도 나와요.',
     topics: {
@@ -68,7 +69,8 @@ export const t = defineMessages({
     noBenefits: 'No deals yet',
     noBenefitsHint: 'Add a partner’s deal, and it shows in the Benefits tab during its dates.',
     country: 'Country',
-    chooseCountry: 'Choose a country',
+    chooseCountry: 'Choose…',
+    countryNeeded: 'Choose a country.',
     topic: 'Topic',
     topicHint:
       'Picks the icon. Passport, disasters, tours, weather and health also show in emergency help.',

@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test'
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true })
+export const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name })
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true })
+
+/** In the open country picker. */
+export async function pickCountry(page: Page, name: string) {
+  const picker = page.locator('ion-modal')
+  await picker.getByRole('searchbox').fill(name)
+  await picker.getByRole('button', { name }).first().click()
+  await picker.waitFor({ state: 'detached' })
+}
+
+/** Gives the browser a share sheet, which desktop Chromium lacks, and records what reaches it. */
+export async function addShareSheet(page: Page) {
+  const shared: ShareData[] = []
+  await page.exposeFunction('recordShare', (data: ShareData) => shared.push(data))
+  await page.addInitScript('navigator.share = (data) => recordShare(data)')
+  return shared
+}
