@@ -67,13 +67,16 @@ export async function resolveReports(
   return Number((await open.executeTakeFirst()).numUpdatedRows)
 }
 
-// Targets come in the order of their posts, so that two transactions lock them alike.
 function selectReportedTargets(db: Db) {
-  return selectOpenReports(db).select(TARGET_KEY).distinct().orderBy('reports.postSeq')
+  return selectOpenReports(db).select(TARGET_KEY).distinct()
 }
 
+/** In the order of their posts, so that two transactions lock them alike. */
 export function selectTargetsReportedBy(db: Db, reporterIds: string[]) {
-  return selectReportedTargets(db).where('reporterId', 'in', reporterIds).execute()
+  return selectReportedTargets(db)
+    .where('reporterId', 'in', reporterIds)
+    .orderBy('postSeq')
+    .execute()
 }
 
 export function selectReportedTargetsOf(db: Db, authorId: string) {
