@@ -1,5 +1,5 @@
 import { PASSWORD } from '#server/testing/process'
-import { chooseCountry, goBack, openTab, row } from './support/boards'
+import { chooseCountry, goBack, openTab, row, screen } from './support/boards'
 import { expect, signIn, test } from './support/test'
 import { button, commentSaying, field, fillPost, postTitle, writeComment } from './support/writing'
 
@@ -17,8 +17,8 @@ test('Mina signs up and asks about Osaka, Joon answers, and it all outlasts a re
   await page.getByRole('link', { name: 'Ask', exact: true }).click()
 
   await page.getByText('Sign up with e-mail').click()
-  await expect(field(page, 'E-mail')).toHaveCount(1)
   await field(page, 'Nickname').fill('Mina')
+  await expect(screen(page)).toHaveCount(1)
   await field(page, 'E-mail').fill('mina@example.com')
   await field(page, 'Password').fill(PASSWORD)
   await field(page, 'Birth year').fill('1990')

@@ -1,11 +1,11 @@
-import { suspend } from '#server/testing/moderation'
+import { allReport, FIVE_REPORTERS, suspend } from '#server/testing/moderation'
 import { expect, signIn, test } from './support/test'
 import {
   button,
   commentBox,
   comments,
   commentSaying,
-  expireSession,
+  expireAtNextWrite,
   holdRequests,
   loseNextAnswer,
   signInWhenAsked,
@@ -123,12 +123,12 @@ test('a comment outlives an expired sign-in, but is not left for another account
   server,
 }) => {
   const { mina, joon } = await joonOpensMinasPost(page, server)
-  await expireSession(page)
+  await expireAtNextWrite(page, '/comments')
   await writeComment(page, 'Namba.')
   await signInWhenAsked(page, joon)
   await expect(commentBox(page)).toHaveValue('Namba.')
 
-  await expireSession(page)
+  await expireAtNextWrite(page, '/comments')
   await button(page, 'Send').click()
   await signInWhenAsked(page, mina)
   await expect(commentBox(page)).toHaveValue('')
@@ -141,5 +141,17 @@ test('a suspended member’s comment is shown as refused', async ({ page, server
   await writeComment(page, 'Namba.')
 
   await expect(page.getByRole('alert')).toContainText('This action was refused')
+  await expect(commentBox(page)).toHaveValue('Namba.')
+})
+
+test('a comment on a post that has just been hidden is refused, and its text stays', async ({
+  page,
+  server,
+}) => {
+  const { post } = await joonOpensMinasPost(page, server)
+  await allReport(await server.members(...FIVE_REPORTERS), post)
+  await writeComment(page, 'Namba.')
+
+  await expect(page.getByRole('alert')).toContainText('refused: the post is hidden')
   await expect(commentBox(page)).toHaveValue('Namba.')
 })

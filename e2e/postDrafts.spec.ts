@@ -3,9 +3,10 @@ import { expect, expectAccessible, signIn, test } from './support/test'
 import {
   button,
   chooseFromMenu,
-  expireSession,
+  expireAtNextWrite,
   field,
   fillPost,
+  holdRequests,
   loseNextAnswer,
   postTitle,
   signInWhenAsked,
@@ -129,7 +130,7 @@ test('Mina’s sign-in expires as she posts; she signs in again and her text is 
   server,
 }) => {
   const { mina, savedTitles } = await minaStartsAPost(page, server)
-  await expireSession(page)
+  await expireAtNextWrite(page, '/posts')
   await button(page, 'Post').click()
   await signInWhenAsked(page, mina)
 
@@ -140,7 +141,7 @@ test('Mina’s sign-in expires as she posts; she signs in again and her text is 
 
 test('Mina’s draft is gone when Joon signs in after her', async ({ page, server }) => {
   await minaStartsAPost(page, server)
-  await expireSession(page)
+  await expireAtNextWrite(page, '/posts')
   await button(page, 'Post').click()
   await signInWhenAsked(page, await server.member('Joon'))
 
@@ -157,4 +158,20 @@ test('signing out wipes the draft', async ({ page, server }) => {
 
   await signIn(page, mina, '/compose?board=free')
   await expect(field(page, 'Body')).toHaveValue('')
+})
+
+test('Mina leaves while her post is on its way, and its draft does not come back', async ({
+  page,
+  server,
+}) => {
+  await minaStartsAPost(page, server)
+  const release = await holdRequests(page, '/posts')
+  await button(page, 'Post').click()
+  await goBack(page)
+  release()
+
+  await expect(page.getByText('Posted.')).toBeVisible()
+  await expect(page.getByRole('link', { name: TITLE })).toBeVisible()
+  await page.getByRole('link', { name: 'Write' }).click()
+  await expect(field(page, 'Title')).toHaveValue('')
 })

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test'
-import { createClient } from '#server/testing/client'
+import type { Page, Route } from '@playwright/test'
 import { PASSWORD } from '#server/testing/process'
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
@@ -30,16 +29,16 @@ export async function chooseFromMenu(page: Page, menu: string, entry: string, an
   if (answer) await page.getByRole('alertdialog').getByRole('button', { name: answer }).click()
 }
 
+function interceptNextWrite(page: Page, path: string, handle: (route: Route) => Promise<void>) {
+  return page.route((url) => url.pathname === `/api${path}` && !url.search, handle, { times: 1 })
+}
+
 /** The server gets the next write to this path, but the connection drops before its answer. */
 export async function loseNextAnswer(page: Page, path: string) {
-  await page.route(
-    (url) => url.pathname === `/api${path}` && !url.search,
-    async (route) => {
-      await route.fetch()
-      await route.abort()
-    },
-    { times: 1 },
-  )
+  await interceptNextWrite(page, path, async (route) => {
+    await route.fetch()
+    await route.abort()
+  })
 }
 
 /** Keeps requests to this path from the server until the function that it gives is called. */
@@ -53,10 +52,13 @@ export async function holdRequests(page: Page, path: string) {
   return release
 }
 
-/** Ends the browser's session on the server, as time or a password reset would. */
-export async function expireSession(page: Page) {
-  const { token } = await page.evaluate(() => JSON.parse(localStorage.session))
-  await createClient(new URL(page.url()).origin, token).post('/auth/signout', {})
+/** Ends the browser's session on the server just before its next write to this path gets there. */
+export async function expireAtNextWrite(page: Page, path: string) {
+  await interceptNextWrite(page, path, async (route) => {
+    const { authorization } = route.request().headers()
+    await page.request.post('/api/auth/signout', { headers: { authorization }, data: {} })
+    await route.continue()
+  })
 }
 
 /** Fills in the sign-in screen that the app has led to. */

@@ -4,7 +4,7 @@ import type { HiddenPost, Post, PostDetail } from '#contract/schemas/posts'
 import { api } from './client'
 import { hasCode } from './errors'
 import { findCachedPost, patchPost, postKey } from './postCache'
-import { queryClient } from './queryClient'
+import { editCached, queryClient } from './queryClient'
 
 export type PostAnswer = PostDetail | HiddenPost
 
@@ -14,15 +14,15 @@ export function isReadable(answer: PostAnswer | undefined): answer is PostDetail
 }
 
 /** Brings the post's row in every list up to date with it. */
-export function updateRows(post: PostDetail): void {
+function updateRows(post: PostDetail): void {
   const { likeCount, commentCount, acceptedCommentId, liked, bookmarked, status } = post
   patchPost(post.id, { likeCount, commentCount, acceptedCommentId, liked, bookmarked, status })
 }
 
 /** Changes what only the post's own screen shows; `patchPost` is for what its rows show too. */
 export function editDetail(id: string, change: (post: PostDetail) => Partial<PostDetail>): void {
-  queryClient.setQueryData<PostAnswer>(postKey(id), (post) =>
-    isReadable(post) ? { ...post, ...change(post) } : undefined,
+  editCached<PostAnswer>(postKey(id), (post) =>
+    isReadable(post) ? { ...post, ...change(post) } : post,
   )
 }
 
@@ -38,7 +38,8 @@ export function usePost(id: string) {
     queryKey: postKey(id),
     queryFn: ({ signal }) => fetchPost(id, signal),
     meta: { offline: true },
-    staleTime: 0,
+    refetchOnMount: 'always',
+    refetchOnReconnect: 'always',
     // Signing in changes the key, and the reader should come back to the screen as it was.
     placeholderData: keepPreviousData,
   })

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { useIonRouter } from '@ionic/vue'
-import { computed, useTemplateRef } from 'vue'
+import { computed, ref, useTemplateRef } from 'vue'
 import { useRoute } from 'vue-router'
 import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
@@ -28,19 +28,16 @@ const newPost = {
 
 const title = computed(() => t(`screen.${id ? 'edit' : (form.value?.board ?? newPost.board)}`))
 
-/** On a slow connection the writer may have gone elsewhere by the time the answer comes. */
-const isStillHere = () => route.path === path
+const formKey = ref(0)
 
-function showNewPost(postId: string) {
-  if (isStillHere()) router.navigate(routeTo('post', { id: postId }), 'forward', 'replace')
-  void askForPushAfterFirstPost()
-}
+function showSaved(postId: string) {
+  void showToast(t(id ? 'saved' : 'posted'))
+  if (!id) void askForPushAfterFirstPost()
 
-function returnToPost(postId: string) {
-  void showToast(t('saved'))
-  if (!isStillHere()) return
-  if (router.canGoBack()) router.back()
-  else router.navigate(routeTo('post', { id: postId }), 'back', 'replace')
+  // On a slow connection the writer may have moved on. They stay there, and come back to a new form.
+  if (route.path !== path) formKey.value++
+  else if (id && router.canGoBack()) router.back()
+  else router.navigate(routeTo('post', { id: postId }), id ? 'back' : 'forward', 'replace')
 }
 </script>
 
@@ -58,9 +55,9 @@ function returnToPost(postId: string) {
       </AppButton>
     </template>
     <EditablePost v-if="id" :id v-slot="{ post }">
-      <ComposerForm ref="form" :subject="{ editing: post }" @saved="returnToPost" />
+      <ComposerForm :key="formKey" ref="form" :subject="{ editing: post }" @saved="showSaved" />
     </EditablePost>
-    <ComposerForm v-else ref="form" :subject="newPost" @saved="showNewPost" />
+    <ComposerForm v-else :key="formKey" ref="form" :subject="newPost" @saved="showSaved" />
   </AppPage>
 </template>
 

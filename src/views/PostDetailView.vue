@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import { useIonRouter } from '@ionic/vue'
+import { onIonViewWillEnter, useIonRouter } from '@ionic/vue'
 import { whenever } from '@vueuse/core'
 import { computed, useTemplateRef } from 'vue'
 import { hasCode } from '@/api/errors'
@@ -36,15 +36,14 @@ whenever(
   { immediate: true },
 )
 
-useLinkedComment(
-  id,
-  () => comments.value !== null,
-  async (commentId) => {
-    // A stored copy may lack the comment, or still have one that has been deleted.
-    await query.refetch({ cancelRefetch: false })
-    await comments.value?.show(commentId, { highlight: true }).catch(showError)
-  },
-)
+const reload = () => query.refetch({ cancelRefetch: false })
+onIonViewWillEnter(() => query.isStale.value && reload())
+
+useLinkedComment(id, {
+  reload,
+  isDrawn: () => comments.value !== null,
+  show: (commentId) => comments.value?.show(commentId, { highlight: true }).catch(showError),
+})
 </script>
 
 <template>

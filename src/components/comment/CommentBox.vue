@@ -136,6 +136,12 @@ defineExpose({ replyTo })
   &:focus-within {
     box-shadow: inset 0 0 0 1px var(--color-accent);
   }
+
+  :deep(::placeholder) {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
 }
 
 .send {

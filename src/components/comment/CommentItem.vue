@@ -76,7 +76,7 @@ async function toggleAcceptance() {
 $avatar-column: 36px;
 
 .comment {
-  padding-inline: var(--gutter) 4px;
+  padding: 4px 4px 0 var(--gutter);
 }
 
 .nested {
@@ -90,8 +90,13 @@ $avatar-column: 36px;
 
 .top {
   display: flex;
+  align-items: center;
   justify-content: space-between;
   min-height: var(--target);
+
+  > :first-child {
+    padding-block: 8px;
+  }
 }
 
 .text {

@@ -18,7 +18,7 @@ defineProps<{ answered: Comment['replyTo'] }>()
 <style scoped lang="scss">
 .quote {
   padding-inline-start: 8px;
-  border-inline-start: 2px solid var(--color-line);
+  border-inline-start: 2px solid color-mix(in srgb, var(--color-line-strong) 55%, transparent);
 }
 
 strong {

@@ -24,9 +24,11 @@ const { list, include, hasEarlier, isLoadingEarlier, loadEarlier } = useCommentP
   computed(() => post),
 )
 const shownIds = computed(() => new Set(list.items.map(({ id }) => id)))
-const emptyHint = computed(() =>
-  t(post.authorId === viewerId.value ? 'emptyHintForAuthor' : 'emptyHint'),
-)
+const emptyHint = computed(() => {
+  if (post.status !== 'visible') return undefined
+  if (post.authorId === viewerId.value) return t('emptyHintForAuthor')
+  return post.boardType === 'inquiry' ? undefined : t('emptyHint')
+})
 
 const scroller = usePageScroller()
 const section = useTemplateRef('section')
@@ -101,7 +103,7 @@ defineExpose({ show, scrollTo })
       <template #empty>
         <div class="empty">
           <p>{{ t('empty') }}</p>
-          <p v-if="post.status === 'visible'" class="detail">{{ emptyHint }}</p>
+          <p v-if="emptyHint" class="detail">{{ emptyHint }}</p>
         </div>
       </template>
     </PagedList>

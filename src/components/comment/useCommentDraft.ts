@@ -47,10 +47,10 @@ export function useCommentDraft(postId: string) {
   /** Gives the message for a failure, and readies the draft so that sending again can work. */
   function recoverFrom(error: unknown): string | undefined {
     if (hasCode(error, 'sign_in_required', 'account_changed')) return undefined
-    if (hasCode(error, 'already_saved', 'reply_target_gone', 'not_found', 'post_hidden')) {
+    // The key has made a comment already, which may have been deleted since.
+    if (hasCode(error, 'already_saved', 'not_found'))
       draft.value.idempotencyKey = newIdempotencyKey()
-      commentsChanged(postId)
-    }
+    if (hasCode(error, 'already_saved', 'reply_target_gone')) commentsChanged(postId)
     if (hasCode(error, 'reply_target_gone')) {
       draft.value.replyTo = null
       return t('replyTargetGone')

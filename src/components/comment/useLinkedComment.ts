@@ -1,29 +1,36 @@
 import { onIonViewDidEnter, onIonViewWillLeave } from '@ionic/vue'
-import { computed, ref, watch } from 'vue'
+import { until } from '@vueuse/core'
+import { ref, watch } from 'vue'
 import { useRoute } from 'vue-router'
 
+interface Thread {
+  /** A stored copy may lack the linked comment, or still have one that has been deleted. */
+  reload: () => Promise<unknown>
+  isDrawn: () => boolean
+  show: (commentId: string) => unknown
+}
+
 /**
- * Calls `open` once for each `?comment=` that leads to a post's screen, as soon as that is in view
- * and ready. Ionic reuses an open screen for a link to the same post. Call it from the view.
+ * Follows each `?comment=` that leads to a post's screen, also while that screen is open: Ionic
+ * reuses it for another link to the same post. Call it from the view.
  */
-export function useLinkedComment(
-  postId: string,
-  isReady: () => boolean,
-  open: (commentId: string) => unknown,
-) {
+export function useLinkedComment(postId: string, thread: Thread) {
   const route = useRoute()
   const isInView = ref(false)
   onIonViewDidEnter(() => (isInView.value = true))
   onIonViewWillLeave(() => (isInView.value = false))
 
-  const linkedId = computed(
-    () => isInView.value && isReady() && route.params.id === postId && route.query.comment,
+  let followedId: string | undefined
+  watch(
+    () => route.params.id === postId && route.query.comment,
+    async (id) => {
+      // Coming back from a later screen brings the same address, but is no new link.
+      if (typeof id !== 'string' || id === followedId) return
+      followedId = id
+      await thread.reload()
+      await until(() => isInView.value && thread.isDrawn()).toBe(true)
+      thread.show(id)
+    },
+    { immediate: true },
   )
-
-  let openedId: string | undefined
-  watch(linkedId, (id) => {
-    if (typeof id !== 'string' || id === openedId) return
-    openedId = id
-    open(id)
-  })
 }

@@ -90,6 +90,10 @@ button {
 .input {
   --input-padding: 10px 6px;
 
-  flex: 1 1 5em;
+  flex: 1 1 3em;
+
+  &:focus-within {
+    flex-basis: 6em;
+  }
 }
 </style>
