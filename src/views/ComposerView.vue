@@ -5,6 +5,7 @@ import { useRoute } from 'vue-router'
 import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import { showToast } from '@/components/base/feedback'
+import { useIsInView } from '@/components/base/useIsInView'
 import ComposerForm from '@/components/composer/ComposerForm.vue'
 import EditablePost from '@/components/composer/EditablePost.vue'
 import type { ComposerSubject } from '@/components/composer/useComposer'
@@ -16,11 +17,12 @@ import { routeTo } from '@/utils/routes'
 /** With an id, it edits that post. */
 const { id = undefined } = defineProps<{ id?: string }>()
 
-const route = useRoute()
 const router = useIonRouter()
+const isInView = useIsInView()
+const formKey = ref(0)
 const form = useTemplateRef('form')
 
-const { path, query } = route
+const { query } = useRoute()
 const newPost = {
   board: query.board === 'free' || query.board === 'inquiry' ? query.board : 'place',
   title: typeof query.title === 'string' ? query.title : undefined,
@@ -28,14 +30,12 @@ const newPost = {
 
 const title = computed(() => t(`screen.${id ? 'edit' : (form.value?.board ?? newPost.board)}`))
 
-const formKey = ref(0)
-
 function showSaved(postId: string) {
   void showToast(t(id ? 'saved' : 'posted'))
   if (!id) void askForPushAfterFirstPost()
 
   // On a slow connection the writer may have moved on. They stay there, and come back to a new form.
-  if (route.path !== path) formKey.value++
+  if (!isInView.value) formKey.value++
   else if (id && router.canGoBack()) router.back()
   else router.navigate(routeTo('post', { id: postId }), id ? 'back' : 'forward', 'replace')
 }

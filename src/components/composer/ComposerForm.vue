@@ -12,8 +12,11 @@ import type { BoardChoice } from './postDraft'
 import ResumedDraftNotice from './ResumedDraftNotice.vue'
 import { useComposer, type ComposerSubject } from './useComposer'
 
-const { subject } = defineProps<{ subject: ComposerSubject }>()
-const emit = defineEmits<{ saved: [postId: string] }>()
+const { subject, onSaved } = defineProps<{
+  subject: ComposerSubject
+  /** A prop, because Vue drops what is emitted after the writer has left the screen. */
+  onSaved: (postId: string) => void
+}>()
 
 const {
   draft,
@@ -40,7 +43,7 @@ const boardChoices = computed<BoardChoice[]>(() => {
 async function submit(overPostId?: string) {
   if (awaitsUploads.value) return
   const postId = await send(overPostId)
-  if (postId) return emit('saved', postId)
+  if (postId) return onSaved(postId)
   await nextTick()
   const trouble = form.value?.querySelector<HTMLElement>('[aria-invalid="true"], [role="alert"]')
   trouble?.focus({ preventScroll: true })
