@@ -1,6 +1,6 @@
 import { createClient } from '#server/testing/client'
 import { suspend } from '#server/testing/moderation'
-import { button, expectOnMyAs, field, link, signOut } from './support/accounts'
+import { button, expectOnMyAs, field, link, signOut, storedToken } from './support/accounts'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 const openTab = (page, name: string) => page.getByRole('tab', { name }).click()
@@ -23,6 +23,8 @@ test('Mina renames herself, and her old post shows it', async ({ page, server })
   await expect(field(page, 'Nickname')).toHaveAccessibleDescription('This nickname is taken.')
   await expectAccessible(page)
   await field(page, 'Nickname').fill('<b>바다좋아</b>')
+  await button(page, 'Back').click()
+  await button(page.getByRole('alertdialog', { name: 'Leave without saving' }), 'Cancel').click()
   await button(page, 'Save').click()
   await expectOnMyAs(page, '<b>바다좋아</b>')
 
@@ -81,9 +83,8 @@ test('signing out ends the token on the server, and works offline too', async ({
   server,
 }) => {
   const mina = await server.member('Mina')
-  const stored = () => page.evaluate(() => localStorage.getItem('session'))
   await signIn(page, mina, '/my')
-  const device = createClient(server.url, JSON.parse(await stored()).token)
+  const device = createClient(server.url, await storedToken(page))
 
   await signOut(page)
   expect((await device.attempt('GET', '/me')).status).toBe(401)
@@ -94,7 +95,7 @@ test('signing out ends the token on the server, and works offline too', async ({
   await context.setOffline(true)
   await button(page.getByRole('alertdialog'), 'Sign out').click()
   await expect(link(page, 'Sign in')).toBeVisible()
-  expect(await stored()).toBeNull()
+  expect(await storedToken(page)).toBeUndefined()
 })
 
 test('Mina deletes her account, and her question stays as “Deleted user”', async ({

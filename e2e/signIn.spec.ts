@@ -1,5 +1,6 @@
+import { createClient } from '#server/testing/client'
 import { PASSWORD } from '#server/testing/process'
-import { button, expectOnMyAs, field, link } from './support/accounts'
+import { button, expectOnMyAs, field, link, storedToken } from './support/accounts'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 test('Mina signs in from My, is taken back there, and stays signed in', async ({
@@ -29,7 +30,6 @@ test('a link’s “next” leads to a screen of the app and nowhere else', asyn
   await signIn(page, mina, '/my/bookmarks')
   await expect(page).toHaveURL('/my/bookmarks')
 
-  await page.evaluate(() => localStorage.clear())
   await signIn(page, mina, '//elsewhere.example/my')
   await expect(page).toHaveURL('/home')
 })
@@ -86,4 +86,15 @@ test('Jun signs in where Mina’s sign-in had expired', async ({ page, server })
   await expectOnMyAs(page, 'Jun')
   await link(page, 'My posts').click()
   await expect(page.getByRole('heading', { name: 'My posts' })).toBeVisible()
+})
+
+test('Jun signing in over Mina ends her sign-in on that device', async ({ page, server }) => {
+  const [mina, jun] = await server.members('Mina', 'Jun')
+  await signIn(page, mina)
+  const minasDevice = createClient(server.url, await storedToken(page))
+
+  await signIn(page, jun, '/my')
+
+  await expectOnMyAs(page, 'Jun')
+  expect((await minasDevice.attempt('GET', '/me')).status).toBe(401)
 })

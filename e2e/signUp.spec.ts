@@ -75,6 +75,12 @@ test('each mistake is named at its field, and nothing typed is lost', async ({ p
   await button(page, 'Sign up').click()
   await expectAt('Nickname', 'This nickname is taken.')
   await expect(field(page, 'Password')).toHaveValue(PASSWORD)
+
+  await button(page, 'Back').click()
+  await button(page, 'Sign up with e-mail').click()
+  await expect(button(page, 'Sign in')).toBeHidden()
+  await expect(field(page, 'Nickname')).toHaveValue('MINA')
+  await expect(field(page, 'Password')).toBeEmpty()
 })
 
 test.describe('on a Korean phone whose clock runs years ahead', () => {

@@ -9,6 +9,7 @@ import {
   register,
   signOut,
   socialTest as test,
+  storedToken,
 } from './support/accounts'
 import { expect, expectAccessible } from './support/test'
 
@@ -48,8 +49,7 @@ for (const provider of ['Kakao', 'Google']) {
     await page.reload()
     await register(page, 'Mina')
     await expectOnMyAs(page, 'Mina')
-    const { token } = await page.evaluate(() => JSON.parse(localStorage.getItem('session')))
-    expect(visited.join()).not.toContain(token)
+    expect(visited.join()).not.toContain(await storedToken(page))
 
     await signOut(page)
     await link(page, 'Sign in').click()
@@ -99,7 +99,7 @@ test('a forged token, a replayed answer and a stray link each say what happened'
   await expect(page.getByText('Sign-in cannot return to this address.')).toBeVisible()
   await button(page, 'Back to sign-in').click()
   await expect(button(page, 'Continue with Google')).toBeEnabled()
-  expect(await page.evaluate(() => localStorage.getItem('session'))).toBeNull()
+  expect(await storedToken(page)).toBeUndefined()
 })
 
 test('Mina closes Apple’s pop-up once, then joins through it', async ({ page, providers }) => {

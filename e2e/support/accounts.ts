@@ -22,6 +22,9 @@ export async function expectOnMyAs(page, nickname: string) {
   await expect(page.getByRole('link', { name: `${nickname} Edit profile` })).toBeVisible()
 }
 
+export const storedToken = (page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('session'))?.token)
+
 export async function signOut(page) {
   await button(page, 'Sign out').click()
   await button(page.getByRole('alertdialog'), 'Sign out').click()

@@ -2,12 +2,14 @@ import type { PasswordReset, Session, SignIn, SignUp } from '#contract/schemas/a
 import { language } from '@/utils/i18n'
 import { api } from './client'
 import { saveLanguage } from './me'
-import { endSession, startSession } from './session'
+import { currentUser, endSession, startSession } from './session'
 
 /** Past this the device signs out by itself, so that a weak signal cannot keep someone in. */
 const SIGN_OUT_TIMEOUT_MS = 3000
 
 export async function enter(session: Session): Promise<void> {
+  // Otherwise the earlier account's token, and its pushes to this device, would live on.
+  if (currentUser.value && currentUser.value.id !== session.user.id) await signOut()
   await startSession(session)
   void saveLanguage()
 }

@@ -13,6 +13,7 @@ import { enter } from './auth'
 import { api } from './client'
 import { ApiError } from './errors'
 import { serverUrl } from './serverUrl'
+import { currentUser } from './session'
 
 /** A newcomer has yet to give a nickname, a birth year and consent. */
 export type Arrival = 'member' | 'newcomer'
@@ -44,6 +45,9 @@ export async function returnFromProvider(query: Record<string, unknown>): Promis
     throw new ApiError({ code: error as ErrorCode, details: { minutes: Number(minutes) || 1 } })
   }
   const pending = await pendingSignIn()
+  // The browser and a tap on its button can each deliver the same link.
+  if (pending?.signUpTicket) return 'newcomer'
+  if (!pending && currentUser.value) return 'member'
   if (!pending?.verifier || typeof code !== 'string')
     throw new ApiError({ code: 'sign_in_expired' })
   const exchange = { code, verifier: pending.verifier }

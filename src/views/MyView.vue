@@ -22,7 +22,6 @@ import { confirmAction, showToast } from '@/components/base/feedback'
 import ListRow from '@/components/base/ListRow.vue'
 import ListSection from '@/components/base/ListSection.vue'
 import NotificationToggle from '@/components/notification/NotificationToggle.vue'
-import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/my'
 import { routeTo } from '@/utils/routes'
 
@@ -48,11 +47,7 @@ async function confirmSignOut() {
       </AppNotice>
 
       <ListSection v-if="isOperator">
-        <ListRow
-          :icon="shieldCheckmarkOutline"
-          :label="common('operator')"
-          :to="routeTo('operator')"
-        />
+        <ListRow :icon="shieldCheckmarkOutline" :label="t('operator')" :to="routeTo('operator')" />
       </ListSection>
 
       <ListSection v-if="currentUser" :title="t('activity')">

@@ -1,4 +1,5 @@
 <script setup lang="ts">
+import type { User } from '#contract/schemas/accounts'
 import { changeProfile } from '@/api/me'
 import { currentUser } from '@/api/session'
 import AppForm from '@/components/base/AppForm.vue'
@@ -6,7 +7,7 @@ import AccountPage from '@/components/account/AccountPage.vue'
 import { nicknameRule } from '@/components/account/formRules'
 import NicknameField from '@/components/account/NicknameField.vue'
 import { useForm } from '@/components/base/useForm'
-import { showToast } from '@/components/base/feedback'
+import { confirmAction, showToast } from '@/components/base/feedback'
 import { useGoBack } from '@/components/base/useGoBack'
 import AvatarPicker from '@/components/media/AvatarPicker.vue'
 import { formatDate } from '@/utils/format/time'
@@ -15,19 +16,32 @@ import { t } from '@/utils/i18n/messages/my'
 import { t as signInText } from '@/utils/i18n/messages/signIn'
 
 const goBack = useGoBack('my')
+const isRenamed = (nickname: string) => nickname !== currentUser.value?.nickname
+
 const form = useForm(
   { nickname: currentUser.value?.nickname ?? '' },
   { nickname: nicknameRule },
   async ({ nickname }) => {
-    if (nickname !== currentUser.value?.nickname) await changeProfile({ nickname })
+    if (isRenamed(nickname)) await changeProfile({ nickname })
     void showToast(t('saved'))
     goBack()
   },
 )
+
+async function leave() {
+  const question = { title: t('discardQuestion'), confirmLabel: t('discard'), destructive: true }
+  if (!isRenamed(form.values.nickname) || (await confirmAction(question))) goBack()
+}
+
+const privateFacts = (user: User) => ({
+  [t('signInMethod')]: user.email ?? signInText(`providers.${user.signInMethod}`),
+  [signInText('birthYear')]: user.birthYear,
+  [t('joined')]: formatDate(user.createdAt),
+})
 </script>
 
 <template>
-  <AccountPage :title="t('editProfile')" back-to="my">
+  <AccountPage :title="t('editProfile')" @back="leave">
     <template v-if="currentUser">
       <AvatarPicker />
       <AppForm :form :action="common('save')">
@@ -35,12 +49,10 @@ const form = useForm(
       </AppForm>
       <section class="stack">
         <dl>
-          <dt>{{ t('signInMethod') }}</dt>
-          <dd>{{ currentUser.email ?? signInText(`providers.${currentUser.signInMethod}`) }}</dd>
-          <dt>{{ signInText('birthYear') }}</dt>
-          <dd>{{ currentUser.birthYear }}</dd>
-          <dt>{{ t('joined') }}</dt>
-          <dd>{{ formatDate(currentUser.createdAt) }}</dd>
+          <div v-for="(fact, name) in privateFacts(currentUser)" :key="name">
+            <dt>{{ name }}</dt>
+            <dd>{{ fact }}</dd>
+          </div>
         </dl>
         <p class="detail">{{ t('privateNote') }}</p>
       </section>
@@ -56,10 +68,16 @@ section {
 
 dl {
   display: grid;
-  grid-template-columns: auto minmax(40%, 1fr);
-  gap: 10px 16px;
+  gap: 10px;
   margin: 0;
   font-size: var(--text-label);
+
+  > div {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 16px;
+    justify-content: space-between;
+  }
 }
 
 dt {
@@ -68,6 +86,5 @@ dt {
 
 dd {
   margin: 0;
-  text-align: end;
 }
 </style>

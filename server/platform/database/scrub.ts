@@ -1,5 +1,11 @@
 import { sql } from 'kysely'
-import type { Database } from './database'
+import type { Database, Db } from './database'
+
+interface Checkpoint {
+  busy: number
+  log: number
+  checkpointed: number
+}
 
 /**
  * Clears the copies of erased rows that SQLite keeps in its log. Gives false while a reader, such as
@@ -7,6 +13,12 @@ import type { Database } from './database'
  */
 export async function scrubErasedRows({ dialect, db }: Database): Promise<boolean> {
   if (dialect !== 'sqlite') return true
-  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db)
-  return rows[0]?.busy === 0
+  // Truncating waits for readers and holds up the whole process, so first see whether there are any.
+  return (await checkpoint(db, 'passive')) && checkpoint(db, 'truncate')
+}
+
+async function checkpoint(db: Db, mode: 'passive' | 'truncate'): Promise<boolean> {
+  const statement = sql<Checkpoint>`pragma wal_checkpoint(${sql.raw(mode)})`
+  const { rows } = await statement.execute(db)
+  return rows.every(({ busy, log, checkpointed }) => !busy && checkpointed === log)
 }

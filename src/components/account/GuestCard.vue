@@ -29,8 +29,13 @@ import UserAvatar from '../base/UserAvatar.vue'
 
 .greeting {
   display: flex;
+  flex-wrap: wrap;
   gap: 14px;
   align-items: center;
+
+  > div {
+    flex: 1 1 9rem;
+  }
 }
 
 h2 {

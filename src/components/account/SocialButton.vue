@@ -5,13 +5,20 @@ import { t } from '@/utils/i18n/messages/signIn'
 import AppButton from '../base/AppButton.vue'
 import googleMark from './googleMark.svg'
 
-defineProps<{ provider: SocialProvider }>()
+defineProps<{ provider: SocialProvider; disabled?: boolean }>()
 
 const ICONS = { kakao: chatbubble, google: undefined, apple: logoApple }
 </script>
 
 <template>
-  <AppButton block variant="outline" class="social" :class="provider" :icon="ICONS[provider]">
+  <AppButton
+    block
+    variant="outline"
+    class="social"
+    :class="!disabled && provider"
+    :disabled
+    :icon="ICONS[provider]"
+  >
     <img v-if="provider === 'google'" :src="googleMark" alt="" />
     {{ t(`continueWith.${provider}`) }}
   </AppButton>

@@ -1,13 +1,9 @@
 import { useIonRouter } from '@ionic/vue'
 import { useRoute, useRouter } from 'vue-router'
-import { onWipe } from '@/api/session'
 import type { Arrival } from '@/api/socialSignIn'
 import { returnPath } from '@/utils/returnPath'
 import { routeTo, type RouteName } from '@/utils/routes'
-
-/** An address typed on one of the screens is still there on the next. */
-export const typed = { email: '' }
-onWipe(() => (typed.email = ''))
+import { forgetTyped } from './keepTyped'
 
 /**
  * The sign-in screens replace one another, so that together they take one step of the history and
@@ -25,7 +21,7 @@ export function useSignInFlow() {
 
   /** Goes back if that is the destination, where text and scroll position are waiting. */
   function finish(destination = next) {
-    typed.email = ''
+    forgetTyped()
     const isBehind = ionRouter.canGoBack() && router.options.history.state.back === destination
     if (isBehind) ionRouter.back()
     else ionRouter.navigate(destination, 'none', 'replace')

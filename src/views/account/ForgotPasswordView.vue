@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { keyOutline, mailOpenOutline } from 'ionicons/icons'
-import { computed, ref, watchEffect } from 'vue'
+import { computed, ref } from 'vue'
 import { cleanEmail } from '#contract/accounts'
 import { requestPasswordReset } from '@/api/auth'
 import { useConfig } from '@/api/config'
@@ -9,7 +9,8 @@ import AccountPage from '@/components/account/AccountPage.vue'
 import EmailField from '@/components/account/EmailField.vue'
 import { emailRule } from '@/components/account/formRules'
 import { useForm } from '@/components/base/useForm'
-import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
+import { keepTyped } from '@/components/account/keepTyped'
+import { useSignInFlow } from '@/components/account/useSignInFlow'
 import AppButton from '@/components/base/AppButton.vue'
 import EmptyState from '@/components/base/EmptyState.vue'
 import { t } from '@/utils/i18n/messages/passwordReset'
@@ -21,11 +22,11 @@ const config = useConfig()
 const sendsNoMail = computed(() => config.value.publicUrl && !config.value.mail)
 const sentTo = ref<string>()
 
-const form = useForm({ email: typed.email }, { email: emailRule }, async ({ email }) => {
+const form = useForm({ email: '' }, { email: emailRule }, async ({ email }) => {
   await requestPasswordReset(email)
   sentTo.value = cleanEmail(email)
 })
-watchEffect(() => (typed.email = form.values.email))
+keepTyped(form.values)
 </script>
 
 <template>

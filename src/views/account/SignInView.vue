@@ -1,5 +1,4 @@
 <script setup lang="ts">
-import { watchEffect } from 'vue'
 import { signIn } from '@/api/auth'
 import AppForm from '@/components/base/AppForm.vue'
 import AccountPage from '@/components/account/AccountPage.vue'
@@ -8,14 +7,15 @@ import PasswordField from '@/components/account/PasswordField.vue'
 import { emailRule } from '@/components/account/formRules'
 import SocialButtons from '@/components/account/SocialButtons.vue'
 import { useForm } from '@/components/base/useForm'
-import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
+import { keepTyped } from '@/components/account/keepTyped'
+import { useSignInFlow } from '@/components/account/useSignInFlow'
 import AppButton from '@/components/base/AppButton.vue'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/signIn'
 
 const flow = useSignInFlow()
 const form = useForm(
-  { email: typed.email, password: '' },
+  { email: '', password: '' },
   {
     email: emailRule,
     password: (password) => (password ? undefined : { code: 'required' }),
@@ -25,7 +25,7 @@ const form = useForm(
     flow.finish()
   },
 )
-watchEffect(() => (typed.email = form.values.email))
+keepTyped(form.values)
 </script>
 
 <template>

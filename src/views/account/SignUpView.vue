@@ -1,5 +1,4 @@
 <script setup lang="ts">
-import { watchEffect } from 'vue'
 import { signUp } from '@/api/auth'
 import AppForm from '@/components/base/AppForm.vue'
 import AccountPage from '@/components/account/AccountPage.vue'
@@ -14,19 +13,20 @@ import {
 import PasswordField from '@/components/account/PasswordField.vue'
 import RegistrationFields from '@/components/account/RegistrationFields.vue'
 import { useForm } from '@/components/base/useForm'
-import { typed, useSignInFlow } from '@/components/account/useSignInFlow'
+import { keepTyped } from '@/components/account/keepTyped'
+import { useSignInFlow } from '@/components/account/useSignInFlow'
 import { t } from '@/utils/i18n/messages/signIn'
 
 const flow = useSignInFlow()
 const form = useForm(
-  { email: typed.email, password: '', ...BLANK_REGISTRATION },
+  { email: '', password: '', ...BLANK_REGISTRATION },
   { email: emailRule, password: newPasswordRule, ...REGISTRATION_RULES },
   async (values) => {
     await signUp(readRegistration(values))
     flow.finish()
   },
 )
-watchEffect(() => (typed.email = form.values.email))
+keepTyped(form.values)
 </script>
 
 <template>

@@ -4,7 +4,6 @@ import { alertCircleOutline } from 'ionicons/icons'
 import { shallowRef } from 'vue'
 import { useRoute } from 'vue-router'
 import { errorMessage, hasCode } from '@/api/errors'
-import { currentUser } from '@/api/session'
 import { pendingSignIn, returnFromProvider } from '@/api/socialSignIn'
 import AccountPage from '@/components/account/AccountPage.vue'
 import { useSignInFlow } from '@/components/account/useSignInFlow'
@@ -23,8 +22,6 @@ let next = flow.next
 async function finish() {
   failure.value = undefined
   next = (await pendingSignIn())?.next ?? next
-  // The browser and a tap on its button can each deliver the same link.
-  if (currentUser.value) return flow.finish(next)
   try {
     flow.welcome(await returnFromProvider(query), next)
   } catch (error) {

@@ -7,6 +7,7 @@ import {
   readRegistration,
   REGISTRATION_RULES,
 } from '@/components/account/formRules'
+import { keepTyped } from '@/components/account/keepTyped'
 import RegistrationFields from '@/components/account/RegistrationFields.vue'
 import { useForm } from '@/components/base/useForm'
 import { useSignInFlow } from '@/components/account/useSignInFlow'
@@ -18,6 +19,7 @@ const form = useForm({ ...BLANK_REGISTRATION }, REGISTRATION_RULES, async (value
   await finishSocialSignUp(readRegistration(values))
   flow.finish()
 })
+keepTyped(form.values)
 </script>
 
 <template>

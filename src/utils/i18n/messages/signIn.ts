@@ -70,7 +70,7 @@ export const t = defineMessages({
     backToSignIn: 'Back to sign-in',
     signUp: 'Sign up',
     lastStep: 'Almost there',
-    lastStepLead: 'Fill these in, and your account is made.',
+    lastStepLead: 'A few details, and your account is ready.',
     nickname: 'Nickname',
     nicknameHint: 'Shown on your posts and comments.',
     birthYear: 'Birth year',
