@@ -101,3 +101,22 @@ test.describe('on a Korean phone whose clock runs years ahead', () => {
     )
   })
 })
+
+test('a guest who taps Like signs up, is back on the post, and Back leads to Home', async ({
+  page,
+  server,
+}) => {
+  const post = await (await server.member('Jun')).ask({ title: 'Osaka in March' })
+  await page.goto('/home')
+  await page.getByRole('link', { name: post.title }).click()
+  await page.getByRole('button', { name: /^Like/ }).click()
+  await button(page, 'Sign up with e-mail').click()
+  await expect(button(page, 'Sign in')).toBeHidden()
+  await fillSignUp(page, 'mina@example.com', 'Mina')
+  await button(page, 'Sign up').click()
+
+  await expect(page.getByRole('heading', { name: post.title })).toBeVisible()
+  await expect(button(page, 'Sign up')).toBeHidden()
+  await button(page, 'Back').click()
+  await expect(page).toHaveURL('/home')
+})

@@ -23,8 +23,12 @@ export async function signUp(platform: Platform, input: SignUp, address: string)
   )
 }
 
-export async function signIn(platform: Platform, { email, password }: SignIn): Promise<Session> {
-  await countAttempt(platform, email)
+export async function signIn(
+  platform: Platform,
+  { email, password }: SignIn,
+  address: string,
+): Promise<Session> {
+  await countAttempt(platform, email, address)
   const passwordHash = (await findIdentity(platform.db, emailIdentity(email)))?.passwordHash
   if (!(await matches(passwordHash, password))) throw new Refusal('wrong_credentials')
   return platform.write(async (trx) => {

@@ -28,7 +28,7 @@ export const accountRoutes: Routes = (router, platform) => {
   router.post(
     '/auth/signin',
     { config: PUBLIC, schema: { summary: 'Signs in by e-mail', body: SignIn, response: session } },
-    ({ body }) => signIn(platform, body),
+    ({ body, ip }) => signIn(platform, body, ip),
   )
 
   router.post(
@@ -50,8 +50,8 @@ export const accountRoutes: Routes = (router, platform) => {
         response: done,
       },
     },
-    async ({ body }, reply) => {
-      await requestReset(platform, body.email)
+    async ({ body, ip }, reply) => {
+      await requestReset(platform, body.email, ip)
       return reply.code(204).send(null)
     },
   )
@@ -66,7 +66,7 @@ export const accountRoutes: Routes = (router, platform) => {
         response: session,
       },
     },
-    ({ body }) => resetPassword(platform, body),
+    ({ body, ip }) => resetPassword(platform, body, ip),
   )
 
   router.get(

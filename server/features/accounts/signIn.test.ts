@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { DAY, MINUTE, SECOND } from '#server/platform/clock'
+import { RATE_LIMITS, spendRateLimit } from '#server/platform/rateLimits'
 import { dumpDatabase, signedIn, signUp, trySignIn } from '#server/testing/accounts'
 import { PASSWORD } from '#server/testing/process'
 import { startServer } from '#server/testing/server'
@@ -86,4 +87,17 @@ test('wrong passwords are forgotten after a day', async () => {
   server.clock.advance(DAY + MINUTE)
   await server.runJobs()
   expect([(await guess()).status, (await guess()).status]).toEqual([401, 401])
+})
+
+test('one machine cannot go on trying a password against address after address', async () => {
+  const server = await startServer({ RATE_LIMITS: 'on' })
+  const { platform } = server
+  await platform.write(async (trx) => {
+    for (let count = 1; count < RATE_LIMITS.passwordAttempts.max; count++) {
+      await spendRateLimit(platform, trx, 'passwordAttempts', '127.0.0.1')
+    }
+  })
+
+  expect((await trySignIn(server, 'mina@example.com')).status).toBe(401)
+  expect((await trySignIn(server, 'jun@example.com')).status).toBe(429)
 })

@@ -1,7 +1,7 @@
 import { DAY, instant, MINUTE, SECOND } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import type { Platform } from '#server/platform/platform'
-import { rateLimited } from '#server/platform/rateLimits'
+import { rateLimited, spendRateLimit } from '#server/platform/rateLimits'
 import { identityHash } from './registration'
 
 const FREE_ATTEMPTS = 5
@@ -15,11 +15,16 @@ const hashOf = (platform: Platform, email: string) =>
  * Counts before the password is checked, so that guesses sent at once are slowed as well. Unknown
  * addresses count too, and so look like any other.
  */
-export async function countAttempt(platform: Platform, email: string): Promise<void> {
+export async function countAttempt(
+  platform: Platform,
+  email: string,
+  address: string,
+): Promise<void> {
   const { config, clock, write } = platform
   if (!config.rateLimits) return
   const emailHash = hashOf(platform, email)
   await write(async (trx) => {
+    await spendRateLimit(platform, trx, 'passwordAttempts', address)
     const now = instant(clock)
     const { attempts, lastAt } = await trx
       .insertInto('signInAttempts')
