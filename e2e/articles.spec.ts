@@ -99,8 +99,9 @@ test('Olive previews a new article, keeps her draft through a reload, and pins i
   await button(page, 'Preview').click()
   await expect(heading(page, '먼저 할 일')).toBeVisible()
   await expect(page.getByRole('article').locator('strong')).toHaveText('표(토큰)')
-  await button(page, 'English').click()
   await expect(heading(page, 'Bangkok’s airport line')).toBeVisible()
+  await button(page, '한국어').click()
+  await expect(heading(page, '방콕 공항철도')).toBeVisible()
   await expectAccessible(page)
 
   await page.reload()

@@ -38,13 +38,13 @@ const guides = computed(() =>
 <template>
   <AppPage :title="words.title" padded>
     <div class="stack emergency">
-      <AppNotice tone="danger" :icon="alertCircle">{{ NOTICES[language].emergency }}</AppNotice>
       <p class="detail offline">
         <IonIcon :icon="cloudOfflineOutline" aria-hidden="true" />
         {{ t('worksOffline') }}
       </p>
       <EmergencyCountry v-model="countryCode" />
       <ConsularHelp />
+      <AppNotice tone="danger" :icon="alertCircle">{{ NOTICES[language].emergency }}</AppNotice>
       <ListSection :title="words.related" :note="`${words.compiledOn} ${formatDate(COMPILED_ON)}`">
         <ListRow
           v-for="guide in guides"

@@ -31,7 +31,7 @@ export function countryName(reader: Reader, code: string): string {
 
 const DAY_FORMATS = {
   ko: new Intl.DateTimeFormat('ko', { dateStyle: 'long', timeZone: 'Asia/Seoul' }),
-  en: new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'Asia/Seoul' }),
+  en: new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'Asia/Seoul' }),
 }
 
 /** An instant, or a `YYYY-MM-DD` day, as its day in Seoul. */

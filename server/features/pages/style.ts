@@ -14,7 +14,8 @@ li{margin:.4rem 0}
 pre{white-space:pre-wrap}
 blockquote{margin:.75rem 0;padding:.5rem 1rem;border-radius:14px;background:var(--soft)}
 table{width:100%;margin:.75rem 0;border-collapse:collapse;font-size:.9375rem}
-th,td{min-width:5rem;padding:.6rem .5rem .6rem 0;border-bottom:1px solid var(--line);text-align:left;vertical-align:top}
+td:first-child{min-width:5.5rem}
+th,td{padding:.6rem .75rem .6rem 0;border-bottom:1px solid var(--line);text-align:left;vertical-align:top}
 th,.detail{color:var(--muted);font-size:.8125rem}
 img,video{display:block;width:100%;height:auto;max-height:80vh;margin:.75rem 0;border-radius:14px;background:var(--ground);object-fit:contain}
 header,footer{display:flex;flex-wrap:wrap;align-items:center;gap:0 1rem;padding:.25rem 1rem}
@@ -33,6 +34,7 @@ nav a{padding:0 1rem;border-radius:22px;background:var(--ground);color:var(--tex
 .answer{padding:.5rem 0;border-top:1px solid var(--line)}
 .answer p{margin:.25rem 0}
 .accepted{margin-bottom:.5rem;padding:.75rem 1rem;border:0;border-radius:14px;background:var(--soft)}
+.accepted .badge{display:block;padding:0}
 .button{display:block;margin:.75rem 0;padding:.7rem 1rem;border-radius:14px;background:var(--accent);color:var(--on-accent);font-weight:700;text-align:center;text-decoration:none}
 .actions{display:flex;flex-wrap:wrap;gap:0 .5rem;margin-top:.75rem}
 .actions a{flex:1 1 8rem;margin:.25rem 0;padding-inline:.5rem;font-size:.9375rem}

@@ -2,7 +2,7 @@
 import { eyeOutline } from 'ionicons/icons'
 import { computed, ref } from 'vue'
 import { postText } from '#contract/articles'
-import type { Language } from '#contract/languages'
+import { language } from '@/utils/i18n'
 import { t } from '@/utils/i18n/messages/guideEditing'
 import AppButton from '../base/AppButton.vue'
 import AppModal from '../base/AppModal.vue'
@@ -20,7 +20,7 @@ const { values } = defineProps<{
 }>()
 
 const isOpen = ref(false)
-const previewed = ref<Language>('ko')
+const previewed = ref(language.value)
 
 const text = computed(() => {
   const article = { titleEn: values.titleEn.trim() || null, bodyEn: values.bodyEn.trim() || null }

@@ -90,11 +90,14 @@ watchPostEffect(() => {
 
   th,
   td {
-    min-width: 88px;
     padding: 10px 12px 10px 0;
     border-bottom: var(--hairline);
     text-align: start;
     vertical-align: top;
+  }
+
+  td:first-child {
+    min-width: 96px;
   }
 
   th {
