@@ -70,8 +70,9 @@ ion-tab-bar {
 
 ion-tab-button {
   // Five labels share one row, so they grow less than other text, as in the system's own bars.
-  font-size: min(0.6875rem, 3.6vw);
+  font-size: min(0.6875rem, 3.5vw);
   font-weight: 500;
+  white-space: nowrap;
 
   &.tab-selected {
     font-weight: 700;

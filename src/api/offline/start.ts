@@ -81,7 +81,7 @@ export function startOfflineStore(): void {
     }
   })
 
-  onPostsRemoved((matches) => upkeep(({ erasePosts }) => erasePosts(matches)))
+  onPostsRemoved((matches) => void upkeep(({ erasePosts }) => erasePosts(matches)))
   watch([viewerId, isOnline], () => isOnline.value && catchUpNow(), { immediate: true })
 
   onWipe((userId) => {

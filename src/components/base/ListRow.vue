@@ -27,11 +27,13 @@ defineProps<{
     @click="onClick"
   >
     <slot name="start"><IonIcon v-if="icon" class="icon" :icon aria-hidden="true" /></slot>
-    <span class="text">
-      <span class="label">{{ label }}</span>
-      <span v-if="hint" class="detail">{{ hint }}</span>
+    <span class="words">
+      <span class="text">
+        <span class="label">{{ label }}</span>
+        <span v-if="hint" class="detail">{{ hint }}</span>
+      </span>
+      <span v-if="value" class="value">{{ value }}</span>
     </span>
-    <span v-if="value" class="value">{{ value }}</span>
     <slot name="end">
       <IonIcon
         v-if="to || href || value"
@@ -55,12 +57,21 @@ defineProps<{
   text-align: start;
 }
 
-.text {
+// With large text the value moves under the label.
+.words {
   display: flex;
   flex: 1;
-  flex-direction: column;
+  flex-wrap: wrap;
+  gap: 0 12px;
+  align-items: center;
+  justify-content: space-between;
   min-width: 0;
   padding-block: 6px;
+}
+
+.text {
+  display: flex;
+  flex-direction: column;
 }
 
 .label {
@@ -73,7 +84,6 @@ defineProps<{
 }
 
 .value {
-  max-width: 45%;
   color: var(--color-muted);
   font-size: var(--text-label);
 }
