@@ -10,6 +10,7 @@ import { restoreSession } from '@/api/session'
 import { createAppRouter } from '@/router'
 import { manageScreenCode } from '@/router/screenCode'
 import { startDeviceIntegration } from '@/router/startDeviceIntegration'
+import { slide } from '@/router/transition'
 import { restoreLanguage } from '@/utils/i18n/chosenLanguage'
 import App from './App.vue'
 
@@ -21,7 +22,7 @@ async function start() {
   const animated = !matchMedia('(prefers-reduced-motion: reduce)').matches
   const app = createApp(App)
     // One look on every platform; see LOOK.md.
-    .use(IonicVue, { mode: 'ios', animated })
+    .use(IonicVue, { mode: 'ios', animated, navAnimation: slide })
     .use(VueQueryPlugin, { queryClient })
     .use(router)
 
