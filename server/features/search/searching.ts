@@ -52,7 +52,7 @@ export async function searchPosts(
     return {
       seqs,
       nextCursor: next ? encodeCursor({ reading, ...next }) : null,
-      highlights: [...new Set([...terms.flat().map(({ text }) => text), ...hashtags])],
+      highlights: [...new Set([...terms.flat().map(({ text }) => text), ...hashtags.map((tag) => `#${tag}`)])],
       isApproximate: reading === 'corrected',
     }
   }

@@ -14,8 +14,9 @@ const MAX_SHOWN = 3
 const MAX_TERMS = 5
 const NEWEST = { before: MAX_SEQ, limit: 50 }
 
-/** In shared words: what being solved, and being about the same country, is worth. */
-const BONUS = { solved: 1.5, sameCountry: 0.75 }
+/** A shared place says less about a question than a shared subject does. */
+const WEIGHT = { subject: 1, place: 0.25, sameCountry: 0.2 }
+const SOLVED_FACTOR = 2
 
 /** Words that any question may hold, whatever it is about. */
 const FILLERS = new Set(
@@ -35,17 +36,21 @@ export async function findSimilarQuestions(
   viewer: Viewer,
   { title, country, except }: SimilarQuery,
 ): Promise<number[]> {
-  const terms = keyTerms(title, await loadPlaceNames(platform))
+  const places = await loadPlaceNames(platform)
+  const terms = keyTerms(title, places)
+  const weightOf = (term: Term) =>
+    term.some(({ text }) => places.has(text)) ? WEIGHT.place : WEIGHT.subject
   const found = new Map<number, { seq: number; solved: number; score: number }>()
 
   for (const tokens of narrowestFirst(terms.map(anywhere))) {
     for (const post of await selectQuestions({ db: platform.db, viewer }, tokens, NEWEST)) {
       const entry = toEntry(post)
-      const shared = terms.filter((term) => hasAnywhere(entry, term)).length
-      if (shared === 0 || post.id === except) continue
+      const shared = terms.filter((term) => hasAnywhere(entry, term))
+      if (shared.length === 0 || post.id === except) continue
+      const nearness = post.countryCode === country ? WEIGHT.sameCountry : 0
+      const likeness = shared.reduce((sum, term) => sum + weightOf(term), nearness)
       const solved = post.acceptedCommentId ? 1 : 0
-      const score =
-        shared + solved * BONUS.solved + (post.countryCode === country ? BONUS.sameCountry : 0)
+      const score = solved ? likeness * SOLVED_FACTOR : likeness
       found.set(post.seq, { seq: post.seq, solved, score })
     }
     if (found.size >= NEWEST.limit) break

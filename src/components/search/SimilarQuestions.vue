@@ -54,9 +54,6 @@ const questions = useSimilarQuestions(() => ({
         <AppPressable class="question" :to="postRoute(question)">
           <AppBadge v-if="question.acceptedCommentId">{{ common('solved') }}</AppBadge>
           <span class="title clamp">{{ question.title }}</span>
-          <span v-if="question.commentCount" class="detail">
-            {{ t('comments', { count: question.commentCount }) }}
-          </span>
         </AppPressable>
       </li>
     </ul>
@@ -99,6 +96,8 @@ ul {
 }
 
 .title {
-  flex: 1 1 6em;
+  --lines: 2;
+
+  flex: 1 1 8em;
 }
 </style>

@@ -20,7 +20,6 @@ export const t = defineMessages({
     unavailable: '지금은 검색할 수 없어요. 다시 시도해 주세요',
     similar: '비슷한 질문이 있어요',
     hideSimilar: '비슷한 질문 숨기기',
-    comments: '댓글 {count}',
   },
   en: {
     field: 'Search titles or #hashtags',
@@ -41,6 +40,5 @@ export const t = defineMessages({
     unavailable: 'Search is unavailable, try again',
     similar: 'Similar questions',
     hideSimilar: 'Hide similar questions',
-    comments: '1 comment | {count} comments',
   },
 })
