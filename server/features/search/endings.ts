@@ -12,12 +12,15 @@ const ENDING = new RegExp(`(?:${`${VERB_ENDINGS} ${PARTICLES}`.replaceAll(' ', '
 
 const EDGE_PUNCTUATION = /^\p{P}+|[\p{P}~]+$/gu
 
+export function withoutEnding(word: string): string {
+  return word.replace(ENDING, '') || word
+}
+
 /**
- * The word without punctuation around it and without one ending. A single syllable is left only
- * before a long ending: 짐까지 is 짐, but 휴가 is not 휴.
+ * The word without punctuation around it and without one ending. Two syllables stay as they are,
+ * since 짐을 is 짐 but 휴가 is not 휴.
  */
 export function stemOf(word: string): string {
-  const bare = word.replace(EDGE_PUNCTUATION, '')
-  const stem = bare.replace(ENDING, '')
-  return (stem && bare.length > 2 ? stem : bare) || word
+  const bare = word.replace(EDGE_PUNCTUATION, '') || word
+  return bare.length > 2 ? withoutEnding(bare) : bare
 }

@@ -1,20 +1,42 @@
-import { sql, type SqlBool } from 'kysely'
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import type { Db } from '#server/platform/database/database'
 import { dialectOf } from '#server/platform/database/dialectOf'
 import type { Params } from '#server/platform/database/prepared'
+import type { Tables } from '#server/platform/database/tables'
 import type { TokenQuery } from './tokens'
 
-export interface IndexRow {
+interface IndexRow {
   seq: number
   tokens: string
 }
 
 const PAGES_PER_MERGE = 200
 
-const fts5 = {
+/** Where a common word fills its page; reading these costs about as much as asking GIN. */
+const RECENT_ROWS = 3000
+
+export type Matches = SelectQueryBuilder<Tables, 'posts' | 'searchIndex', object>
+
+export type Pass = 'recent' | 'all'
+
+interface Engine {
+  operators: Record<Exclude<TokenQuery, string>['operator'], string>
+  /** Each pass carries on where the one before it ended short. */
+  passes: Pass[]
+  /** Newest first. */
+  selectMatches: (db: Db, p: Params<{ match: string; before: number }>, pass: Pass) => Matches
+  /** Drops the entries of `seqs`, and writes `rows`. */
+  replace: (trx: Db, seqs: number[], rows: IndexRow[]) => Promise<void>
+  /** One short step towards a compact index. */
+  tidy: (trx: Db) => Promise<{ isDone: boolean }>
+}
+
+const fts5: Engine = {
   operators: { all: ' AND ', any: ' OR ', except: ' NOT ' },
 
-  selectMatches: (db: Db, p: Params<{ match: string; before: number }>) =>
+  passes: ['all'],
+
+  selectMatches: (db, p) =>
     db
       .selectFrom('searchIndex')
       .innerJoin('posts', (join) => join.on('posts.seq', '=', sql`-"searchIndex".rowid`))
@@ -22,7 +44,7 @@ const fts5 = {
       .where('searchIndex.rowid', '>', sql<number>`-${p.before}`)
       .orderBy('searchIndex.rowid'),
 
-  async replace(trx: Db, seqs: number[], rows: IndexRow[]) {
+  async replace(trx, seqs, rows) {
     // Rows that arrive in rising order are written as one segment.
     const rising = rows
       .map(({ seq, tokens }) => ({ rowid: -seq, tokens }))
@@ -34,7 +56,7 @@ const fts5 = {
       select value ->> 'rowid', value ->> 'tokens' from json_each(${rising})`.execute(trx)
   },
 
-  async tidy(trx: Db) {
+  async tidy(trx) {
     const changes = sql<{ count: number }>`select total_changes() as count`
     const countChanges = async () => (await changes.execute(trx)).rows[0]?.count ?? 0
     const before = await countChanges()
@@ -45,16 +67,22 @@ const fts5 = {
   },
 }
 
-const gin: typeof fts5 = {
+const gin: Engine = {
   operators: { all: ' & ', any: ' | ', except: ' & !' },
 
-  selectMatches: (db, p) =>
-    db
-      .selectFrom('searchIndex')
-      .innerJoin('posts', 'posts.seq', 'searchIndex.postSeq')
-      .where(sql<SqlBool>`tokens @@ ${p.match}::tsquery`)
-      .where('searchIndex.postSeq', '<', p.before)
-      .orderBy('searchIndex.postSeq', 'desc'),
+  // GIN has no order, and left to choose, the planner walks the whole table for a rare word.
+  passes: ['recent', 'all'],
+
+  selectMatches(db, { match, before }, pass) {
+    const recent = sql`select "postSeq" as seq from (
+      select * from "searchIndex" where "postSeq" < ${before}
+      order by "postSeq" desc limit ${sql.lit(RECENT_ROWS)}
+    ) as recent where tokens @@ ${match}::tsquery`
+    // `+ 0` keeps the planner off the primary key.
+    const all = sql`select "postSeq" + 0 as seq from "searchIndex"
+      where tokens @@ ${match}::tsquery and "postSeq" + 0 < ${before} order by seq desc`
+    return joinPosts(db, { recent, all }[pass])
+  },
 
   async replace(trx, seqs, rows) {
     await sql`delete from "searchIndex" where "postSeq" = any(${seqs})`.execute(trx)
@@ -68,6 +96,17 @@ const gin: typeof fts5 = {
     await sql`analyze "searchIndex"`.execute(trx)
     return { isDone: true }
   },
+}
+
+/** The limit makes the planner look posts up one at a time, and so stop at a full page. */
+function joinPosts(db: Db, seqs: RawBuilder<unknown>): Matches {
+  const post = sql`lateral (select * from posts where posts.seq = "searchIndex".seq limit 1)`
+  return db
+    .selectFrom([
+      sql<Tables['searchIndex']>`(${seqs})`.as('searchIndex'),
+      post.$castTo<Tables['posts']>().as('posts'),
+    ])
+    .orderBy(sql`"searchIndex".seq`, 'desc')
 }
 
 /** All that differs between SQLite's full-text index and PostgreSQL's. */

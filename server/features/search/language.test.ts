@@ -35,6 +35,7 @@ test('a particle, an ending or an unfinished syllable does not get in her way', 
     후쿠오카에서: '후쿠오카 맛집',
     '유심을 공항에서': '공항 유심 가격',
     짐까지: '짐 보관소',
+    괌에: '괌 면허',
     '분실했어요?': '여권 분실',
     렌터ㅋ: '렌터카 보험',
   }))
@@ -65,7 +66,7 @@ test('two typos, another number and a place that nobody wrote about find nothing
     '발리 서핑',
   ])
 
-  for (const query of ['aripotr', 'ke124', '조용환 호탤', '말리']) {
+  for (const query of ['aripotr', 'ke124', '조용환 호탤', '말리', '조가']) {
     expect(await search(query), query).toEqual([])
   }
 })

@@ -4,7 +4,7 @@ import { prepared, type Params, type RowOf } from '#server/platform/database/pre
 import type { Viewer } from '#server/platform/viewer'
 import { postIsListedFor } from '#server/visibility/posts'
 import { viewerValues, type ViewerValues } from '#server/visibility/viewerParams'
-import { engineOf, toMatchText } from './engineQueries'
+import { engineOf, toMatchText, type Matches, type Pass } from './engineQueries'
 import type { TokenQuery } from './tokens'
 
 const titleEn = sql<string | null>`case when posts.feed = 'articles'
@@ -26,14 +26,21 @@ export interface Window {
 type MatchParams = Params<ViewerValues & Window & { match: string }>
 
 /** Reads, newest first, the posts that the tokens pick and the viewer may list. */
-function matchQuery<Row>(select: (matches: ReturnType<typeof selectMatches>) => Compilable<Row>) {
-  const query = prepared((db, p: MatchParams) => select(selectMatches(db, p)))
-  return ({ db, viewer }: Searcher, tokens: TokenQuery, window: Window) =>
-    query.all(db, { ...viewerValues(viewer), ...window, match: toMatchText(db, tokens) })
-}
+function matchQuery<Row extends { seq: number }>(select: (matches: Matches) => Compilable<Row>) {
+  const query = prepared((db, p: MatchParams, pass: Pass) => {
+    const matches = engineOf(db).selectMatches(db, p, pass)
+    return select(matches.where(postIsListedFor(p)).limit(p.limit))
+  })
 
-function selectMatches(db: Db, p: MatchParams) {
-  return engineOf(db).selectMatches(db, p).where(postIsListedFor(p)).limit(p.limit)
+  return async ({ db, viewer }: Searcher, tokens: TokenQuery, { before, limit }: Window) => {
+    const values = { ...viewerValues(viewer), match: toMatchText(db, tokens) }
+    const rows: Row[] = []
+    for (const pass of engineOf(db).passes) {
+      const rest = { before: rows.at(-1)?.seq ?? before, limit: limit - rows.length }
+      if (rest.limit > 0) rows.push(...(await query.all(db, { ...values, ...rest }, pass)))
+    }
+    return rows
+  }
 }
 
 export const selectSeqs = matchQuery((matches) => matches.select('posts.seq'))

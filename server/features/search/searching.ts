@@ -5,12 +5,12 @@ import { requireCountry } from '#server/features/places/service'
 import { decodeCursor, encodeCursor, Seq } from '#server/platform/paging'
 import type { Platform } from '#server/platform/platform'
 import type { Viewer } from '#server/platform/viewer'
-import { stemOf } from './endings'
+import { stemOf, withoutEnding } from './endings'
 import { foldHashtag } from './entries'
 import { findMatches, START } from './matching'
 import { loadPlaceNames, type PlaceNames } from './placeNames'
 import type { Searcher } from './queries'
-import type { Term } from './terms'
+import { spell, type Term } from './terms'
 import { findCorrections } from './typos'
 
 /** The ways to read the words. Each is tried only when those before it found nothing. */
@@ -52,7 +52,9 @@ export async function searchPosts(
     return {
       seqs,
       nextCursor: next ? encodeCursor({ reading, ...next }) : null,
-      highlights: [...new Set([...terms.flat().map(({ text }) => text), ...hashtags.map((tag) => `#${tag}`)])],
+      highlights: [
+        ...new Set([...terms.flat().map(({ text }) => text), ...hashtags.map((tag) => `#${tag}`)]),
+      ],
       isApproximate: reading === 'corrected',
     }
   }
@@ -64,8 +66,13 @@ function asTyped({ words, places }: Words): Term[] {
 }
 
 function withoutEndings({ words, places }: Words): Term[] | undefined {
-  const stems = words.map(stemOf)
-  return stems.some((stem, index) => stem !== words[index]) ? places.toTerms(stems) : undefined
+  if (words.every((word) => withoutEnding(stemOf(word)) === word)) return undefined
+  return places.toTerms(words.map(stemOf)).map((term) => {
+    const { text } = term[0]
+    // What is left of two syllables may be no word at all, so it must stand alone in the title.
+    const syllable = text.length === 2 ? withoutEnding(text) : text
+    return syllable === text ? term : [...term, { ...spell(syllable), wholeOnly: true }]
+  })
 }
 
 /** Corrects the one word that is in no post. With none, or two, there is no single typo to blame. */
@@ -78,15 +85,15 @@ async function withTypoCorrected({ words, places, searcher }: Words): Promise<Te
     if (!next && unknown.push(term) > 1) return undefined
   }
 
-  const stem = unknown[0]?.[0]?.text
+  const stem = unknown[0]?.[0].text
   const word = words.find((each) => stemOf(each) === stem)
   // A place's name is spelled right, even if nobody has written about it.
   if (!stem || !word || places.has(stem) || places.has(word)) return undefined
   // What looks like an ending may be part of the word, as 도 is of 훗카이도.
   for (const suspect of new Set([word, stem])) {
     const corrections = await findCorrections(searcher, places, suspect)
-    const corrected = corrections.flatMap((correction) => places.toTerm(correction))
-    if (corrected.length > 0) return terms.map((term) => (term === unknown[0] ? corrected : term))
+    const [first, ...others] = corrections.flatMap((correction) => places.toTerm(correction))
+    if (first) return terms.map((term) => (term === unknown[0] ? [first, ...others] : term))
   }
   return undefined
 }

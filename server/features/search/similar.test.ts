@@ -32,7 +32,12 @@ test('one shared word is enough, in either language, unless any question could h
 })
 
 test('a question on the same subject comes before newer ones on the same city', async () => {
-  const { similar } = await startWithTitles(['환전 수수료', '오사카 맛집', '오사카 날씨', '오사카 숙소'])
+  const { similar } = await startWithTitles([
+    '환전 수수료',
+    '오사카 맛집',
+    '오사카 날씨',
+    '오사카 숙소',
+  ])
 
   expect(await similar('오사카 환전')).toEqual(['환전 수수료', '오사카 숙소', '오사카 날씨'])
 })

@@ -38,8 +38,7 @@ export async function findSimilarQuestions(
 ): Promise<number[]> {
   const places = await loadPlaceNames(platform)
   const terms = keyTerms(title, places)
-  const weightOf = (term: Term) =>
-    term.some(({ text }) => places.has(text)) ? WEIGHT.place : WEIGHT.subject
+  const weightOf = (term: Term) => (places.has(term[0].text) ? WEIGHT.place : WEIGHT.subject)
   const found = new Map<number, { seq: number; solved: number; score: number }>()
 
   for (const tokens of narrowestFirst(terms.map(anywhere))) {

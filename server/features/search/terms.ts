@@ -13,7 +13,7 @@ export interface Spelling {
 }
 
 /** One thing asked for, in any of its spellings. The first is the one that was typed. */
-export type Term = Spelling[]
+export type Term = [Spelling, ...Spelling[]]
 
 export function spell(text: string): Spelling {
   const folded = fold(text)

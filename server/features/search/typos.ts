@@ -37,7 +37,7 @@ export async function findCorrections(searcher: Searcher, places: PlaceNames, wo
 }
 
 /** One letter (in Korean, one jamo) is wrong, missing or extra, or two have changed places. */
-export function isOneSlipApart(typed: string, meant: string): boolean {
+function isOneSlipApart(typed: string, meant: string): boolean {
   const letters = disassemble(typed)
   const wanted = disassemble(meant)
   return (
@@ -56,9 +56,9 @@ const isLatin = (word: string) => /[a-z]/.test(word)
 
 /** A slip spoils one stretch of the word, and the index can find what lies on either side of it. */
 function intactParts(word: string): TokenQuery {
-  const step = Math.ceil((word.length - (isLatin(word) ? 1 : 0)) / (isLatin(word) ? 3 : 4))
   // Latin stretches overlap by a letter, for a swap on their border.
-  const overlap = isLatin(word) ? 1 : 0
+  const [stretches, overlap] = isLatin(word) ? [3, 1] : [4, 0]
+  const step = Math.ceil((word.length - overlap) / stretches)
   const choices: TokenQuery[] = []
   for (let start = 0; start + overlap < word.length; start += step) {
     const sides = [word.slice(0, start), word.slice(start + step + overlap)]
@@ -72,8 +72,9 @@ function lookalikePatterns(word: string): RegExp[] {
   const replacing = (filler: string) =>
     Array.from(word, (_, at) => word.slice(0, at) + filler + word.slice(at + 1))
   // Short Korean words and Latin ones would turn up by chance inside others.
-  const start = isLatin(word) || word.length < 3 ? '(?<![a-z가-힣])' : ''
-  const between = isLatin(word) || word.length < 3 ? '' : ' ?'
+  const isDistinctive = !isLatin(word) && word.length > 2
+  const start = isDistinctive ? '' : '(?<![a-z가-힣])'
+  const between = isDistinctive ? ' ?' : ''
 
   return [[...replacing('?'), ...swapsOf(word)], replacing('??'), replacing('')].map((shapes) => {
     const choices = shapes.map((shape) =>

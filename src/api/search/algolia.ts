@@ -51,7 +51,9 @@ export async function searchAlgolia(
       signal,
     ),
     nextCursor: page + 1 < (result.nbPages ?? 0) ? String(page + 1) : null,
-    highlights: [...words, ...hashtags.map((tag) => `#${tag}`)].map((text) => withoutSpaces(fold(text))),
+    highlights: [...words, ...hashtags.map((tag) => `#${tag}`)].map((text) =>
+      withoutSpaces(fold(text)),
+    ),
     isApproximate: false,
   }
 }
