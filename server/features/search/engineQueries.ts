@@ -28,7 +28,7 @@ interface Engine {
   /** Drops the entries of `seqs`, and writes `rows`. */
   replace: (trx: Db, seqs: number[], rows: IndexRow[]) => Promise<void>
   /** One short step towards a compact index. */
-  tidy: (trx: Db) => Promise<{ isDone: boolean }>
+  tidy: (trx: Db, step: number) => Promise<{ isDone: boolean }>
 }
 
 const fts5: Engine = {
@@ -56,12 +56,14 @@ const fts5: Engine = {
       select value ->> 'rowid', value ->> 'tokens' from json_each(${rising})`.execute(trx)
   },
 
-  async tidy(trx) {
+  async tidy(trx, step) {
+    // A negative count starts merging everything, and would start over after each new post.
+    const pages = step === 0 ? -PAGES_PER_MERGE : PAGES_PER_MERGE
     const changes = sql<{ count: number }>`select total_changes() as count`
     const countChanges = async () => (await changes.execute(trx)).rows[0]?.count ?? 0
     const before = await countChanges()
     await sql`insert into "searchIndex" ("searchIndex", rank)
-      values ('merge', ${sql.lit(-PAGES_PER_MERGE)})`.execute(trx)
+      values ('merge', ${sql.lit(pages)})`.execute(trx)
     // FTS5's own sign that there was nothing left to merge.
     return { isDone: (await countChanges()) - before < 2 }
   },

@@ -35,10 +35,10 @@ export async function rebuildSearchIndex({ write }: Platform, { pauseMs = 0 } = 
     count += posts.filter(isPublic).length
     after = posts.at(-1)?.seq
   }
-  for (let isDone = false; !isDone;) {
-    ;({ isDone } = await writeThenPause((trx) => engineOf(trx).tidy(trx)))
+  for (let step = 0; ; step++) {
+    const { isDone } = await writeThenPause((trx) => engineOf(trx).tidy(trx, step))
+    if (isDone) return count
   }
-  return count
 }
 
 function indexPosts(trx: Db, posts: SourcePost[]): Promise<void> {

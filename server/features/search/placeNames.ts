@@ -33,6 +33,11 @@ export class PlaceNames {
     return this.placesByName.has(name)
   }
 
+  /** The end of 하와이 is no particle. */
+  stemOf(word: string): string {
+    return this.has(word) ? word : stemOf(word)
+  }
+
   /** One term for each word, or for each run of words that names a place, such as `nha trang`. */
   toTerms(words: string[]): Term[] {
     if (words.length === 0) return []
@@ -43,9 +48,8 @@ export class PlaceNames {
 
   toTerm(text: string): Term {
     const typed = spell(text)
-    const name = this.has(typed.text) ? typed.text : stemOf(typed.text)
     const isOther = ({ words }: Spelling) => words.join() !== typed.words.join()
-    return [typed, ...this.spellingsOf(name).filter(isOther)]
+    return [typed, ...this.spellingsOf(this.stemOf(typed.text)).filter(isOther)]
   }
 
   private spellingsOf(name: string): Spelling[] {

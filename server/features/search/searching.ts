@@ -67,7 +67,7 @@ function asTyped({ words, places }: Words): Term[] {
 
 function withoutEndings({ words, places }: Words): Term[] | undefined {
   if (words.every((word) => withoutEnding(stemOf(word)) === word)) return undefined
-  return places.toTerms(words.map(stemOf)).map((term) => {
+  return places.toTerms(words.map((word) => places.stemOf(word))).map((term) => {
     const { text } = term[0]
     // What is left of two syllables may be no word at all, so it must stand alone in the title.
     const syllable = text.length === 2 ? withoutEnding(text) : text
@@ -77,7 +77,7 @@ function withoutEndings({ words, places }: Words): Term[] | undefined {
 
 /** Corrects the one word that is in no post. With none, or two, there is no single typo to blame. */
 async function withTypoCorrected({ words, places, searcher }: Words): Promise<Term[] | undefined> {
-  const terms = places.toTerms(words.map(stemOf))
+  const terms = places.toTerms(words.map((word) => places.stemOf(word)))
   const unknown: Term[] = []
   for (const term of terms) {
     const anyPost = { terms: [term], hashtags: [], scope: 'all' }
@@ -86,9 +86,9 @@ async function withTypoCorrected({ words, places, searcher }: Words): Promise<Te
   }
 
   const stem = unknown[0]?.[0].text
-  const word = words.find((each) => stemOf(each) === stem)
+  const word = words.find((each) => places.stemOf(each) === stem)
   // A place's name is spelled right, even if nobody has written about it.
-  if (!stem || !word || places.has(stem) || places.has(word)) return undefined
+  if (!stem || !word || places.has(stem)) return undefined
   // What looks like an ending may be part of the word, as 도 is of 훗카이도.
   for (const suspect of new Set([word, stem])) {
     const corrections = await findCorrections(searcher, places, suspect)

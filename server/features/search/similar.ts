@@ -3,7 +3,6 @@ import { fold } from '#contract/search'
 import { MAX_SEQ } from '#server/platform/paging'
 import type { Platform } from '#server/platform/platform'
 import type { Viewer } from '#server/platform/viewer'
-import { stemOf } from './endings'
 import { toEntry, wordsOf } from './entries'
 import { loadPlaceNames, type PlaceNames } from './placeNames'
 import { selectQuestions } from './queries'
@@ -65,7 +64,7 @@ export async function findSimilarQuestions(
 function keyTerms(title: string, places: PlaceNames): Term[] {
   const stems = wordsOf(fold(title))
     .filter((word) => !FILLERS.has(word))
-    .map((word) => (places.has(word) ? word : stemOf(word)))
+    .map((word) => places.stemOf(word))
     .filter((stem) => /^[\p{L}\p{N}]{2}/u.test(stem) || (stem.length === 1 && places.has(stem)))
     .filter((stem) => !FILLERS.has(stem))
   return places.toTerms([...new Set(stems)]).slice(0, MAX_TERMS)
