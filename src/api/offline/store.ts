@@ -31,7 +31,7 @@ export function entryPath(key: QueryKey): string {
 async function readFile<Data>(path: string): Promise<Entry<Data> | undefined> {
   try {
     const entry = JSON.parse((await files.readText(path)) ?? '') as Entry<Data>
-    return entry.format === FORMAT ? entry : undefined
+    return entry.format === FORMAT && Array.isArray(entry.key) && entry.data ? entry : undefined
   } catch {
     return undefined
   }
