@@ -1,27 +1,23 @@
 <script setup lang="ts">
 import { IonIcon } from '@ionic/vue'
 import { imageOutline, play } from 'ionicons/icons'
-import { computed, ref } from 'vue'
 import type { Media } from '#contract/schemas/media'
 import { mediaUrl } from '@/api/mediaUrl'
+import LazyImage from '../base/LazyImage.vue'
 
-const { media } = defineProps<{ media: Media }>()
-
-const source = computed(() => media.thumbUrl && mediaUrl(media.thumbUrl))
-const failedSource = ref<string>()
+defineProps<{ media: Media }>()
 </script>
 
 <template>
   <span class="thumbnail">
-    <img
-      v-if="source && source !== failedSource"
-      :src="source"
-      alt=""
-      loading="lazy"
-      decoding="async"
-      @error="failedSource = source"
-    />
-    <IonIcon v-else-if="media.kind === 'image'" :icon="imageOutline" aria-hidden="true" />
+    <LazyImage class="picture" :src="media.thumbUrl && mediaUrl(media.thumbUrl)">
+      <IonIcon
+        v-if="media.kind === 'image'"
+        class="missing"
+        :icon="imageOutline"
+        aria-hidden="true"
+      />
+    </LazyImage>
     <IonIcon v-if="media.kind === 'video'" class="play" :icon="play" aria-hidden="true" />
   </span>
 </template>
@@ -31,23 +27,21 @@ const failedSource = ref<string>()
   display: grid;
   flex: none;
   place-items: center;
-  overflow: hidden;
-  width: 76px;
-  height: 76px;
-  border-radius: var(--radius-control);
-  background: var(--color-fill);
-  color: var(--color-line-strong);
-  font-size: 24px;
 
   > * {
     grid-area: 1 / 1;
   }
 }
 
-img {
-  width: 76px;
-  height: 76px;
-  object-fit: cover;
+.picture {
+  border-radius: var(--radius-control);
+  background: var(--color-fill);
+  font-size: 76px;
+}
+
+.missing {
+  color: var(--color-line-strong);
+  font-size: 24px;
 }
 
 .play {
