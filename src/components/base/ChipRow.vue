@@ -13,5 +13,11 @@ defineProps<{ label: string }>()
   overflow-x: auto;
   padding-inline: var(--gutter);
   scrollbar-width: none;
+
+  // A mouse cannot swipe.
+  @media (pointer: fine) {
+    scrollbar-color: var(--color-line-strong) transparent;
+    scrollbar-width: thin;
+  }
 }
 </style>

@@ -19,6 +19,7 @@ let shownToast: HTMLIonToastElement | undefined
 export async function showToast(message: string, action?: Action): Promise<void> {
   const toast = await toastController.create({
     message,
+    cssClass: action ? undefined : 'passive',
     duration: action ? TOAST_MS.withAction : TOAST_MS.plain,
     buttons: action && [{ text: action.label, handler: () => void action.run() }],
   })
@@ -59,6 +60,7 @@ export async function confirmAction(question: Question): Promise<boolean> {
 /** Runs the chosen action once the sheet has closed. */
 export async function showActions(actions: Action[], title?: string): Promise<void> {
   const { actionSheetController } = await loadOverlays()
+  void shownToast?.dismiss()
   const sheet = await actionSheetController.create({
     header: title,
     htmlAttributes: title ? {} : { 'aria-label': common('more') },

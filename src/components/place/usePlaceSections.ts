@@ -25,6 +25,9 @@ interface Section {
   entries: CountryEntry[]
 }
 
+const popularity = ({ countryCode }: City) =>
+  findCountry(countryCode)?.featuredRank ?? COUNTRIES.length
+
 /** A matching city shows under its country, wherever that country's own name ranks. */
 function groupByCountry(matches: (BundledCountry | City)[]): CountryEntry[] {
   const entries = new Map<string, CountryEntry>()
@@ -56,7 +59,8 @@ export function usePlaceSections(
 
   const find = computed(() => {
     const cities = withCities ? (allCities.data.value ?? []) : []
-    return placeFinder([...FEATURED_COUNTRIES, ...others.value, ...cities])
+    const popularFirst = [...cities].sort((a, b) => popularity(a) - popularity(b))
+    return placeFinder([...FEATURED_COUNTRIES, ...others.value, ...popularFirst])
   })
 
   const sections = computed<Section[]>(() => {

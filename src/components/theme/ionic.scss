@@ -6,7 +6,7 @@ html:root {
   --ion-color-primary: var(--color-accent);
   --ion-color-primary-contrast: var(--color-on-accent);
   --ion-color-danger: var(--color-danger);
-  --ion-overlay-background-color: var(--color-surface);
+  --ion-overlay-background-color: var(--color-raised);
   --ion-tab-bar-background: var(--color-surface);
   --ion-tab-bar-border-color: var(--color-line);
   --ion-tab-bar-color: var(--color-muted);
@@ -39,6 +39,11 @@ html ion-toast {
   --start: 16px;
   translate: 0 -64px;
   font-weight: 500;
+
+  // It lies over the floating button, which must stay usable.
+  &.passive::part(container) {
+    pointer-events: none;
+  }
 }
 
 html ion-alert.ios {
@@ -72,8 +77,8 @@ html ion-alert.ios {
 }
 
 html ion-action-sheet.ios {
-  --background: var(--color-surface);
-  --button-background-selected: var(--color-surface);
+  --background: var(--color-raised);
+  --button-background-selected: var(--color-raised);
   --button-color: var(--color-text);
   --color: var(--color-muted);
 
@@ -81,7 +86,7 @@ html ion-action-sheet.ios {
     border-radius: var(--radius-card);
   }
 
-  .action-sheet-button {
+  .action-sheet-group .action-sheet-button {
     font-size: var(--text-title);
   }
 
@@ -89,7 +94,7 @@ html ion-action-sheet.ios {
     border-top: var(--hairline);
   }
 
-  .action-sheet-icon {
+  .action-sheet-group .action-sheet-icon {
     margin-inline-end: 8px;
     font-size: 1.25rem;
   }

@@ -1,6 +1,7 @@
 :root {
   --color-ground: #f3f5f7;
   --color-surface: #fff;
+  --color-raised: #fff;
   --color-fill: #eef1f4;
   --color-line: #e4e8ec;
   --color-line-strong: #8793a0;
@@ -42,6 +43,7 @@
   @media (prefers-color-scheme: dark) {
     --color-ground: #0e151b;
     --color-surface: #182129;
+    --color-raised: #222d37;
     --color-fill: #25303a;
     --color-line: #2a3641;
     --color-line-strong: #6b7987;
