@@ -121,6 +121,26 @@ test('a link to a comment far down a long thread scrolls to it and marks it', as
   await expect(commentSaying(page, 'Tip 107')).toBeInViewport()
 })
 
+test('blocking someone in the middle of a long thread keeps Mina’s place in it', async ({
+  page,
+  server,
+}) => {
+  const { mina, joon, post, path } = await minaAsks(server)
+  const answers = await answerTimes(joon, post, 60)
+  await (await server.member('Spammer')).comment(post, 'Cheap tickets!')
+  await signIn(page, mina, `${path}?comment=${answers[57].id}`)
+  await expect(commentSaying(page, 'Tip 58')).toBeInViewport()
+  await button(page, 'Show earlier comments').click()
+  await expect(commentSaying(page, 'Tip 54')).toBeInViewport()
+
+  // Only a reload of the later page can bring this one.
+  await joon.comment(post, 'One more tip')
+  await chooseFromMenu(page, 'Options for Spammer’s comment', 'Block user', 'Block')
+  await expect(commentSaying(page, 'One more tip')).toBeVisible()
+  await expect(commentSaying(page, 'Cheap tickets!')).toBeHidden()
+  await expect(commentSaying(page, 'Tip 60')).toBeInViewport()
+})
+
 test('a link to a deleted comment says so, though the post is stored with it', async ({
   page,
   server,
