@@ -57,6 +57,18 @@ test('Mina likes and bookmarks an article, and finds it in her bookmarks', async
   await expect(button(page, 'Bookmark')).toHaveAttribute('aria-pressed', 'true')
 })
 
+test('while the server’s copy is slow to come, Mina reads and likes the bundled one', async ({
+  page,
+  server,
+}) => {
+  await page.route(`**/api/posts/${japanMoney.id}`, () => undefined)
+  await signIn(page, await server.member('Mina'), `/articles/${japanMoney.id}`)
+  await expect(page.getByRole('article')).toContainText('Shops in Japan take yen only.')
+
+  await button(page, 'Like').click()
+  await expect(button(page, 'Like')).toHaveAttribute('aria-pressed', 'true')
+})
+
 test('script in an article or its title stays text', async ({ page, server }) => {
   const title = '<img src=x onerror="window.wasRun = true">'
   await (await server.operator()).post('/articles', guide({ title, body: SCRIPTED }))

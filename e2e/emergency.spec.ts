@@ -93,4 +93,10 @@ test('Olive’s edit and deletion replace the bundled copies, even unopened', as
   await expect(link(page, japanEarthquakes.titleEn)).toHaveCount(0)
   await link(page, 'Yen in 2027').click()
   await expect(page.getByRole('article')).toContainText('Bring more cash.')
+
+  const linked = await phone.launch(`travelcommunity://articles/${japanEarthquakes.id}`)
+  await expect(linked).toHaveURL(new RegExp(japanEarthquakes.id))
+  await expect(screen(linked)).toHaveCount(1)
+  await expect(screen(linked)).toContainText('You are offline')
+  await expect(linked.getByRole('article')).toHaveCount(0)
 })

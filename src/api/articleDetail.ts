@@ -1,15 +1,22 @@
-import { computedAsync } from '@vueuse/core'
+import { useQuery } from '@tanstack/vue-query'
 import { computed } from 'vue'
 import { SHIPPED_AT } from '#content/articles/catalog'
 import { readCopy } from './articleCopies'
 import { useArticleHeadlines } from './articleHeadlines'
+import { postListKey } from './postCache'
 import { usePost } from './postDetail'
 
 /** An article for its own screen: the server's when it can be had, or else the phone's copy. */
 export function useArticle(id: string) {
-  const { query, post, ...state } = usePost(id)
+  const { query, post, detail, ...state } = usePost(id)
   const { headlines } = useArticleHeadlines()
-  const ownCopy = computedAsync(() => readCopy(id))
+
+  // As a list of one, the copy shows a like or a bookmark at once, as any other row does.
+  const { data: copies } = useQuery({
+    queryKey: postListKey('copy', id),
+    queryFn: () => readCopy(id).then((copy) => (copy ? [copy] : [])),
+    gcTime: 0,
+  })
 
   // A member's post is plain text, so its id must not get it shown as Markdown.
   const isGone = computed(
@@ -17,11 +24,11 @@ export function useArticle(id: string) {
   )
 
   const article = computed(() => {
+    const copy = copies.value?.[0]
     if (isGone.value) return undefined
+    if (!copy || !post.value) return post.value
     // Once the headlines have dropped it, an operator has deleted it.
-    const isListed = headlines.value.some((headline) => headline.id === id)
-    const copy = isListed ? ownCopy.value : undefined
-    if (!post.value || !copy) return post.value ?? copy
+    if (!headlines.value.some((headline) => headline.id === id)) return detail.value
 
     const { liked, bookmarked, likeCount, updatedAt } = post.value
     const isRevisedSince = copy.updatedAt !== SHIPPED_AT && copy.updatedAt > updatedAt
