@@ -1,15 +1,16 @@
 // Reads a video's container. It brings mediabunny with it, so both sides load it on demand.
-import { EncodedPacketSink, type Input, type InputVideoTrack } from 'mediabunny'
+import { EncodedPacketSink, type Input } from 'mediabunny'
 import { MEDIA_LIMITS } from './limits'
 import { checkDuration, FileProblem, rejectFile, type Size } from './media'
 import type { Problem } from './text'
 
 /** The size is as displayed, after rotation. */
 export interface VideoFacts extends Size {
-  track: InputVideoTrack
   /** Where the picture starts and ends, in seconds. Sound can outlast it. */
   span: { start: number; end: number }
   videoCodec: string
+  /** As in a MIME type, such as `avc1.64001f`. */
+  videoProfile: string | null
   audioCodec: string | null
 }
 
@@ -18,15 +19,16 @@ const PLAYABLE_AUDIO = ['aac', 'mp3', 'opus']
 /** Refuses what is no video, is cut short, or runs too long. */
 export async function inspectVideo(input: Input): Promise<VideoFacts> {
   if (!(await input.canRead())) throw new FileProblem({ code: 'not_a_video' })
-  const facts = await readFacts(input).catch(() => null)
-  if (!facts) throw new FileProblem({ code: 'broken_video' })
+  const facts = await readFacts(input).catch(() => 'broken_video' as const)
+  if (typeof facts === 'string') throw new FileProblem({ code: facts })
   rejectFile(checkDuration(facts.span.end - facts.span.start))
   return facts
 }
 
-async function readFacts(input: Input): Promise<VideoFacts | null> {
+async function readFacts(input: Input): Promise<VideoFacts | 'broken_video' | 'not_a_video'> {
   const track = await input.getPrimaryVideoTrack()
-  if (!track) return null
+  const audio = await input.getPrimaryAudioTrack()
+  if (!track) return audio ? 'not_a_video' : 'broken_video'
   const span = {
     start: Math.max(0, await track.getFirstTimestamp()),
     end: await track.computeDuration(),
@@ -35,15 +37,14 @@ async function readFacts(input: Input): Promise<VideoFacts | null> {
   const lastFrame = await new EncodedPacketSink(track).getPacket(Infinity)
   const width = await track.getDisplayWidth()
   const height = await track.getDisplayHeight()
-  if (!lastFrame || span.end <= span.start || width * height === 0) return null
+  if (!lastFrame || span.end <= span.start || width * height === 0) return 'broken_video'
 
-  const audio = await input.getPrimaryAudioTrack()
   return {
-    track,
     span,
     width,
     height,
     videoCodec: (await track.getCodec()) ?? String(await track.getInternalCodecId()),
+    videoProfile: await track.getCodecParameterString(),
     audioCodec: audio && ((await audio.getCodec()) ?? String(await audio.getInternalCodecId())),
   }
 }

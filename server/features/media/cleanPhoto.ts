@@ -5,6 +5,8 @@ import { checkPixels, FileProblem, rejectFile } from '#contract/media'
 import type { CleanMedia } from './uploads'
 
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif']
+/** Optimised or progressive coding holds the whole picture in memory. */
+const FULL_JPEG = { quality: 84, optimiseCoding: false }
 const PREVIEW_EDGE = 1280
 const THUMB_EDGE = 240
 const THUMB_BYTES = 20_000
@@ -15,19 +17,18 @@ sharp.cache(false)
 
 /** Only the pixels are carried over, upright and in sRGB, which leaves every tag behind. */
 export async function cleanPhoto(path: string): Promise<CleanMedia> {
-  const { data, info } = await decode(path)
-  const { width, height, channels } = info
-  const pixels = () => sharp(data, { raw: { width, height, channels } })
-  const [full, preview, thumb] = await Promise.all([
-    pixels().jpeg({ quality: 84, progressive: true }).toBuffer(),
-    within(pixels(), PREVIEW_EDGE).jpeg({ quality: 74, progressive: true }).toBuffer(),
-    thumbnail(pixels(), Math.min(THUMB_EDGE, width, height)),
+  const { data: full, info } = await redraw(path)
+  const { width, height } = info
+  // Decoding the result again is quick, where raw pixels would stay in memory until collected.
+  const [preview, thumb] = await Promise.all([
+    within(sharp(full), PREVIEW_EDGE).jpeg({ quality: 74, progressive: true }).toBuffer(),
+    thumbnail(sharp(full), Math.min(THUMB_EDGE, width, height)),
   ])
   const files = { full: content(full), preview: content(preview), thumb: content(thumb) }
   return { width, height, durationSec: null, files }
 }
 
-async function decode(path: string) {
+async function redraw(path: string) {
   // Phones write JPEGs with harmless flaws, which the default level would refuse.
   const photo = sharp(path, { failOn: 'error', limitInputPixels: false })
   const header = await photo.metadata().catch((error: Error) => {
@@ -42,7 +43,7 @@ async function decode(path: string) {
   return within(photo.autoOrient(), MEDIA_LIMITS.photoLongEdge)
     .flatten({ background: 'white' })
     .timeout({ seconds: 20 })
-    .raw()
+    .jpeg(FULL_JPEG)
     .toBuffer({ resolveWithObject: true })
     .catch(() => Promise.reject(new FileProblem({ code: 'broken_photo' })))
 }

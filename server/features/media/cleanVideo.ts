@@ -15,12 +15,12 @@ import { checkPlayable, inspectVideo, type VideoFacts } from '#contract/video'
 import { outageOf } from '#server/platform/outages'
 import type { CleanMedia } from './uploads'
 
-const BUFFER_BYTES = 1024 * 1024
+const CACHE_BYTES = 1024 * 1024
 
 /** Copies the picture and the sound into a new MP4, and with them nothing else. */
 export async function cleanVideo(path: string): Promise<CleanMedia> {
   const source = new FilePathSource(path, {
-    maxCacheSize: BUFFER_BYTES,
+    maxCacheSize: CACHE_BYTES,
     // Reading ahead can fail after the answer is known.
     handleUnhandledError: () => undefined,
   })
@@ -45,7 +45,7 @@ async function repackage(input: Input, { span }: VideoFacts, path: string) {
   const output = new Output({
     // The index goes first, so playback starts at once, without holding the rest in memory.
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(path, { chunkSize: BUFFER_BYTES }),
+    target: new FilePathTarget(path, { chunked: false }),
   })
   const conversion = await Conversion.init({
     input,

@@ -52,9 +52,10 @@ export async function makeVideo({
   const decoderConfig = { ...stream.decoderConfig, ...(undecodable && UNDECODABLE) }
   const frames = Math.max(keyFrames, Math.round(seconds * frameRate))
   const step = seconds / frames
+  const group = Math.ceil(frames / keyFrames)
   for (let index = 0; index < frames; index++) {
-    const isKey = index < keyFrames
-    const data = isKey ? stream.keyFrame(index % 2) : stream.repeatedFrame(index - keyFrames + 1)
+    const isKey = index % group === 0
+    const data = isKey ? stream.keyFrame((index / group) % 2) : stream.repeatedFrame(index % group)
     const packet = new EncodedPacket(data, isKey ? 'key' : 'delta', index * step, step)
     await picture.add(packet, { decoderConfig })
   }

@@ -20,6 +20,8 @@ import { serveJob } from './workerJob'
 const BITRATE = 2_500_000
 /** Below this, converting would cost more time than the upload saves. */
 const WORTH_CONVERTING_BITRATE = 4_000_000
+/** The Baseline, Main and High profiles. Many phones cannot play what cameras record beyond them. */
+const EIGHT_BIT_H264 = /^avc[13]\.(42|4d|64)/i
 
 serveJob(
   async (file, onProgress) => {
@@ -27,7 +29,7 @@ serveJob(
     const input = new Input({ source: new BlobSource(file), formats })
     const video = await inspectVideo(input)
     const isMp4 = [MP4, QTFF].includes(await input.getFormat())
-    if (isMp4 && !checkPlayable(video) && isSmall(video, file.size)) return file
+    if (isMp4 && needsNoConverting(video, file.size)) return file
 
     const converted = await convert(input, video, onProgress).catch(() => null)
     if (converted) return converted
@@ -38,10 +40,13 @@ serveJob(
   { code: 'broken_video' },
 )
 
-function isSmall({ width, height, span }: VideoFacts, bytes: number): boolean {
-  const bitrate = (bytes * 8) / (span.end - span.start)
+function needsNoConverting(video: VideoFacts, bytes: number): boolean {
+  const { width, height, span, videoProfile } = video
   return (
-    Math.min(width, height) <= MEDIA_LIMITS.videoShortEdge && bitrate <= WORTH_CONVERTING_BITRATE
+    !checkPlayable(video) &&
+    EIGHT_BIT_H264.test(videoProfile ?? '') &&
+    Math.min(width, height) <= MEDIA_LIMITS.videoShortEdge &&
+    (bytes * 8) / (span.end - span.start) <= WORTH_CONVERTING_BITRATE
   )
 }
 
