@@ -10,6 +10,7 @@ import {
 } from './support/writing'
 
 const TITLE = 'Last train from Kansai airport?'
+const LONG_BODY = `${'Long story. '.repeat(30)}The end.`
 const row = (page) => page.getByRole('link', { name: TITLE })
 
 test('a guest reads a post with its place, author, links, hashtags and notices', async ({
@@ -44,7 +45,7 @@ test('a guest reads a post with its place, author, links, hashtags and notices',
 
 test('a tapped row shows its post before the server has answered', async ({ page, server }) => {
   const mina = await server.member('Mina')
-  const post = await mina.ask({ title: TITLE, body: `${'Long story. '.repeat(30)}The end.` })
+  const post = await mina.ask({ title: TITLE, body: LONG_BODY })
   await signIn(page, mina, '/boards')
   const release = await holdRequests(page, `/posts/${post.id}`)
 
@@ -57,6 +58,25 @@ test('a tapped row shows its post before the server has answered', async ({ page
   release()
   await expect(page.getByText('The end.')).toBeVisible()
   await expect(button(page, 'Like')).toHaveText('1')
+})
+
+test('a post that cannot be loaded says that its text is only the preview', async ({
+  page,
+  server,
+}) => {
+  const mina = await server.member('Mina')
+  const post = await mina.ask({ title: TITLE, body: LONG_BODY })
+  await page.goto('/boards')
+  await page.route(`**/api/posts/${post.id}`, (route) => route.abort(), { times: 1 })
+
+  await row(page).click()
+  await expect(page.getByText('This is the preview from the list')).toBeVisible()
+  await expect(page.getByText('You are offline')).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, 'Try again').click()
+  await expect(page.getByText('The end.')).toBeVisible()
+  await expect(page.getByText('This is the preview from the list')).toBeHidden()
 })
 
 test('markup in a title, body, hashtag, nickname or comment stays text', async ({

@@ -4,6 +4,7 @@ import { whenever } from '@vueuse/core'
 import { computed, useTemplateRef } from 'vue'
 import { hasCode } from '@/api/errors'
 import { usePost } from '@/api/postDetail'
+import AppNotice from '@/components/base/AppNotice.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import { showError } from '@/components/base/feedback'
 import OfflineNote from '@/components/base/OfflineNote.vue'
@@ -61,7 +62,10 @@ useLinkedComment(id, {
     <PostUnavailable v-if="isGone || isWithheld" :withheld="isWithheld" />
     <template v-else>
       <template v-if="post && !post.isArticle">
-        <OfflineNote v-if="hasCode(query.error.value, 'offline')" class="offline" />
+        <AppNotice v-if="query.error.value && !detail" class="preview-only" tone="warning">
+          {{ t('previewOnly') }}
+        </AppNotice>
+        <OfflineNote v-else-if="hasCode(query.error.value, 'offline')" class="offline" />
         <PostContent :post />
         <div class="under-post stack">
           <PostActions :post @comments="comments?.scrollTo()" />
@@ -86,6 +90,10 @@ useLinkedComment(id, {
 </template>
 
 <style scoped lang="scss">
+.preview-only {
+  margin: 0 var(--gutter) 12px;
+}
+
 .offline {
   margin-bottom: 12px;
 }
