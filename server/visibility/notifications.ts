@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely'
 import { ModerationOutcome } from '#contract/schemas/notifications'
 import type { Flag } from '#server/platform/database/columns'
-import { commentIsReadableBy } from './comments'
+import { commentIsAnnouncedTo } from './comments'
 import { postIsReadableBy } from './posts'
 import type { ViewerParams } from './viewerParams'
 
@@ -15,7 +15,7 @@ const recipient: ViewerParams = {
 export const recipientMayReadPost = postIsReadableBy(recipient)
 
 export const recipientMayReadComment = sql<SqlBool>`(${recipientMayReadPost}
-  and ${commentIsReadableBy(recipient)})`
+  and ${commentIsAnnouncedTo(recipient)})`
 
 /** An alert about a comment goes when the comment does. An author always learns of moderation. */
 export const notificationIsShown = sql<SqlBool>`(

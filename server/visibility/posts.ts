@@ -3,11 +3,18 @@ import type { ContentStatus } from '#contract/schemas/common'
 import type { Feed } from '#server/platform/database/tables/posts'
 import { isAuthorOrOperator, isNotBlocked, type ViewerParams } from './viewerParams'
 
-/** The viewer may learn that the post is there. Every other case is a 404. */
-export function postExistsFor(viewer: ViewerParams) {
+function isLiveAndNoSecretFrom(viewer: ViewerParams) {
   return sql<SqlBool>`posts.status <> 'deleted'
-    and (posts.feed <> 'inquiry' or ${isAuthorOrOperator(viewer, 'posts.authorId')})
-    and ${isNotBlocked(viewer, 'posts.authorId')}`
+    and (posts.feed <> 'inquiry' or ${isAuthorOrOperator(viewer, 'posts.authorId')})`
+}
+
+/**
+ * The viewer may learn that the post is there. Every other case is a 404. Operators open posts from
+ * the queue and the log, so their blocks filter only their lists.
+ */
+export function postExistsFor(viewer: ViewerParams) {
+  return sql<SqlBool>`${isLiveAndNoSecretFrom(viewer)}
+    and (${viewer.viewerIsOperator} = 1 or ${isNotBlocked(viewer, 'posts.authorId')})`
 }
 
 /** The viewer may have its text, comments and files. */
@@ -18,7 +25,8 @@ export function postIsReadableBy(viewer: ViewerParams) {
 
 /** It may be a row in the viewer's lists. Operators find hidden posts in their queue instead. */
 export function postIsListedFor(viewer: ViewerParams) {
-  return sql<SqlBool>`${postExistsFor(viewer)}
+  return sql<SqlBool>`${isLiveAndNoSecretFrom(viewer)}
+    and ${isNotBlocked(viewer, 'posts.authorId')}
     and (posts.status = 'visible' or posts."authorId" = ${viewer.viewerId})`
 }
 
@@ -30,8 +38,6 @@ export function postIsWithheldFrom(viewer: ViewerParams) {
 }
 
 /** A guest may read it, so it may be indexed, shared, and its files served unsigned. */
-export const postIsPublic = sql<SqlBool>`posts.status = 'visible' and posts.feed <> 'inquiry'`
-
 export function isPublic(post: { status: ContentStatus; feed: Feed }): boolean {
   return post.status === 'visible' && post.feed !== 'inquiry'
 }

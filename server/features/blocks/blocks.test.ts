@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { ids } from '#server/testing/client'
 import { startCommunity } from '#server/testing/community'
+import { report } from '#server/testing/moderation'
 
 test('blocking hides posts and comments one way, and unblocking brings them back', async () => {
   const { mina, joon, post } = await startCommunity()
@@ -34,6 +35,24 @@ test('blocking an operator does not hide her answer to an inquiry', async () => 
   const answer = await olive.comment(inquiry)
 
   expect(ids(await mina.all(`/posts/${inquiry.id}/comments`))).toEqual([answer.id])
+})
+
+test('Olive can review what is reported of a member whom she has blocked', async () => {
+  const { mina, joon, olive, post } = await startCommunity()
+  const hers = await olive.ask()
+  const [reported] = [await mina.comment(hers), await mina.comment(hers)]
+  const onBlockedPost = await joon.comment(post)
+  await olive.post('/blocks', { userId: mina.id })
+  await report(joon, post)
+  await report(joon, reported)
+  await report(mina, onBlockedPost)
+
+  expect((await olive.get(`/posts/${post.id}`)).title).toBe(post.title)
+  for (const { id, postId } of [reported, onBlockedPost]) {
+    expect(ids(await olive.all(`/posts/${postId}/comments?around=${id}`))).toEqual([id])
+  }
+  expect(ids(await olive.all('/posts'))).toEqual([hers.id])
+  expect(await olive.all('/notifications')).toEqual([])
 })
 
 test('the list has each blocked member once, latest first, however often the call was sent', async () => {
