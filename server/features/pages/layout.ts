@@ -38,6 +38,21 @@ export function renderPage(reader: Reader, preview: Preview, content: Html): str
   const legalLinks = Object.entries(LEGAL_PAGES).map(
     ([name, page]) => html`<a href="${pageLink(`/${name}`)}">${page[language].title}</a>`,
   )
+  const body = html`<header>
+      <a href="/">${t.appName}</a>
+      <a href="${pageLink('/emergency')}">${EMERGENCY_TEXTS[language].title}</a>
+    </header>
+    <main>${content}</main>
+    <footer>
+      ${legalLinks}
+      <a href="?lang=${otherLanguage}" lang="${otherLanguage}">${t.otherLanguage}</a>
+    </footer>`
+  return renderDocument(reader, preview, body)
+}
+
+/** A page without the links that lead to the others. */
+export function renderDocument(reader: Reader, preview: Preview, body: Html): string {
+  const { language, t } = reader
   // The empty icon saves the browser its request for a favicon.
   return html`<!doctype html>
     <html lang="${language}">
@@ -49,15 +64,7 @@ export function renderPage(reader: Reader, preview: Preview, content: Html): str
         ${previewTags(reader, preview)} ${STYLE_TAG}
       </head>
       <body>
-        <header>
-          <a href="/">${t.appName}</a>
-          <a href="${pageLink('/emergency')}">${EMERGENCY_TEXTS[language].title}</a>
-        </header>
-        <main>${content}</main>
-        <footer>
-          ${legalLinks}
-          <a href="?lang=${otherLanguage}" lang="${otherLanguage}">${t.otherLanguage}</a>
-        </footer>
+        ${body}
       </body>
     </html>`.markup
 }

@@ -1,5 +1,5 @@
 import { html } from './html'
-import { renderPage } from './layout'
+import { renderDocument } from './layout'
 import type { Reader } from './reader'
 
 const TEXTS = {
@@ -7,13 +7,19 @@ const TEXTS = {
   en: { title: 'Continue in the app', hint: 'If the app does not open, use the button below.' },
 }
 
-/** Ends a sign-in in the system browser, which may refuse to open an app without a tap. */
+/**
+ * Ends a sign-in in the system browser, which may refuse to open an app without a tap. Its address
+ * works only once, so it has no other link: whoever left the page would lose the sign-in.
+ */
 export function reopenAppPage(reader: Reader, link: string): string {
   const { title, hint } = TEXTS[reader.language]
-  const content = html`<div class="card">
-    <h1>${title}</h1>
-    <p>${hint}</p>
-    <a class="button" href="${link}">${reader.t.openInApp}</a>
-  </div>`
-  return renderPage(reader, { title }, content)
+  const body = html`<header>
+      <p><b>${reader.t.appName}</b></p>
+    </header>
+    <main class="card">
+      <h1>${title}</h1>
+      <p>${hint}</p>
+      <a class="button" href="${link}">${reader.t.openInApp}</a>
+    </main>`
+  return renderDocument(reader, { title }, body)
 }

@@ -125,14 +125,14 @@ test.for([
   })
 })
 
-test('the phone’s browser is sent back to the app, and offered a button as well', async () => {
+test('the phone’s browser is sent back to the app, with a button and no link that loses the code', async () => {
   const { visit, exchange } = await startWithProvider('kakao')
   const page = await fetch(await visit(undefined, APP_RETURN_ADDRESS))
   const [, link, code] = /^0; url=(travelcommunity:\/\/sign-in\/return\?code=(.+))$/.exec(
     page.headers.get('refresh'),
   )
 
-  expect(await page.text()).toContain(`href="${link}"`)
+  expect((await page.text()).match(/(?<=<a [^>]*href=")[^"]*/g)).toEqual([link])
   expect((await exchange(code)).status).toBe(200)
 })
 
