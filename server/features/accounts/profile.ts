@@ -39,13 +39,13 @@ export async function openSession(platform: Platform, trx: Db, userId: string): 
 
 export function changeProfile(
   platform: Platform,
-  { id, isSuspended }: Member,
+  { id }: Member,
   { nickname, avatarMediaId, notifyComments, language }: ProfileChanges,
 ): Promise<User> {
-  // A suspension stops what other people would see, and leaves private settings alone.
-  if (isSuspended && (nickname ?? avatarMediaId)) throw new Refusal('suspended')
   return platform.write(async (trx) => {
     const user = found(await lockUser(trx, id))
+    // A suspension stops what other people would see, and leaves private settings alone.
+    if (user.suspendedAt && (nickname ?? avatarMediaId)) throw new Refusal('suspended')
     if (nickname !== undefined && nickname !== user.nickname) await claimNickname(trx, id, nickname)
     if (avatarMediaId !== undefined) await claimAvatar(trx, id, avatarMediaId)
     await updateUser(trx, id, {

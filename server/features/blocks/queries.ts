@@ -7,12 +7,14 @@ interface Pair {
   blockedId: string
 }
 
-export function selectLiveUser(db: Db, id: string) {
+/** Held, so that a deletion of the account comes either before the block or after it. */
+export function holdLiveUser(db: Db, id: string) {
   return db
     .selectFrom('users')
     .select('id')
     .where('id', '=', id)
     .where('deletedAt', 'is', null)
+    .forShare()
     .executeTakeFirst()
 }
 

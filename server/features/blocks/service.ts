@@ -2,19 +2,21 @@ import { z } from 'zod'
 import type { BlockedUser } from '#contract/schemas/blocks'
 import { Id, Instant, type Page, type PageQuery } from '#contract/schemas/common'
 import { presentAuthor } from '#server/features/users/authors'
+import { holdAccount } from '#server/features/users/standing'
 import { instant } from '#server/platform/clock'
 import { found, Refusal } from '#server/platform/errors'
 import { decodeCursor, toPage } from '#server/platform/paging'
 import type { Platform } from '#server/platform/platform'
 import type { Member } from '#server/platform/viewer'
-import { deleteBlock, insertBlock, selectBlocked, selectLiveUser } from './queries'
+import { deleteBlock, holdLiveUser, insertBlock, selectBlocked } from './queries'
 
 const Position = z.tuple([Instant, Id])
 
 export function block({ write, clock }: Platform, blocker: Member, blockedId: string) {
   return write(async (trx) => {
     if (blockedId === blocker.id) throw new Refusal('cannot_block_self', { field: 'userId' })
-    found(await selectLiveUser(trx, blockedId))
+    await holdAccount(trx, blocker)
+    found(await holdLiveUser(trx, blockedId))
     await insertBlock(trx, { blockerId: blocker.id, blockedId, createdAt: instant(clock) })
   })
 }

@@ -3,7 +3,7 @@ import { AUTHOR_COLUMNS } from '#server/features/users/authors'
 import type { Db } from '#server/platform/database/database'
 import type { Tables } from '#server/platform/database/tables'
 
-/** Weaker than `for update`, so that the foreign keys of the member's other writes do not wait. */
+/** Waits for the members' own writes. Weaker than `for update`, so that others' alerts to them do not. */
 export function lockAccounts(trx: Db, ids: string[]) {
   return trx
     .selectFrom('users')

@@ -1,13 +1,13 @@
 import { REPORTS_TO_HIDE } from '#contract/limits'
 import type { ReportReason } from '#contract/moderation'
 import { lockPost } from '#server/features/posts/writing'
+import { holdAccount } from '#server/features/users/standing'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import { Refusal } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { spendRateLimit } from '#server/platform/rateLimits'
 import type { Member } from '#server/platform/viewer'
-import { lockAccounts } from './accountQueries'
 import { insertReport, recountReports, selectText } from './queries'
 import { findAndLock, isGone, moderate, type Target, type TargetAddress } from './targets'
 
@@ -18,10 +18,8 @@ export function report(
   reason: ReportReason,
 ): Promise<void> {
   return platform.write(async (trx) => {
-    // Under this lock a report comes either before a suspension, which voids it, or after.
-    const [account] = await lockAccounts(trx, [reporter.id])
-    if (account?.suspendedAt) throw new Refusal('suspended')
-
+    // The account before the post, as a suspension takes them, so that the two cannot deadlock.
+    await holdAccount(trx, reporter)
     const target = await lockReportable(trx, reporter, address)
     const { targetId, postSeq, commentSeq } = target
     const isNew = await insertReport(trx, {

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Updateable } from 'kysely'
+import { selectStanding } from '#server/features/users/standing'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
 import type { PostsTable } from '#server/platform/database/tables/posts'
@@ -24,7 +25,10 @@ function selectLocked(db: Db) {
 }
 
 export const lockPostSeenBy = prepared((db, p: Params<ViewerValues & { id: string }>) =>
-  selectLocked(db).where('id', '=', p.id).where(postExistsFor(p)),
+  selectLocked(db)
+    .select(selectStanding(db, p.viewerId).as('standing'))
+    .where('id', '=', p.id)
+    .where(postExistsFor(p)),
 )
 
 export const lockPostBySeq = prepared((db, p: Params<{ seq: number }>) =>

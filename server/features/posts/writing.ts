@@ -5,13 +5,14 @@ import { refuseBannedWords } from '#server/features/bannedWords/service'
 import { setPostMedia } from '#server/features/media/service'
 import { findCity, requireCountry } from '#server/features/places/service'
 import { syncSearchIndex } from '#server/features/search/indexing'
+import { holdAccount, refuseLostStanding } from '#server/features/users/standing'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import { found, Refusal } from '#server/platform/errors'
 import { saveOnce } from '#server/platform/idempotency'
 import type { Platform } from '#server/platform/platform'
 import { spendRateLimit } from '#server/platform/rateLimits'
-import type { Member, Viewer } from '#server/platform/viewer'
+import type { Member } from '#server/platform/viewer'
 import { viewerValues } from '#server/visibility/viewerParams'
 import { boardTypeOf } from './present'
 import { insertPost, lockPostBySeq, lockPostSeenBy, updatePost, type LockedPost } from './queries'
@@ -24,12 +25,14 @@ export function excerptOf(body: string): string {
   return truncateChars(body, EXCERPT_CHARS)
 }
 
-/** Finds the post through the viewer and holds it until the transaction ends. */
-export async function lockPost(trx: Db, viewer: Viewer, id: string): Promise<LockedPost> {
-  return found(await lockPostSeenBy.first(trx, { ...viewerValues(viewer), id }))
+/** Finds the post as the member sees it, and holds it and their account until the transaction ends. */
+export async function lockPost(trx: Db, member: Member, id: string): Promise<LockedPost> {
+  const post = found(await lockPostSeenBy.first(trx, { ...viewerValues(member), id }))
+  refuseLostStanding(member, post.standing)
+  return post
 }
 
-/** The same without a viewer, for moderation and deletion. */
+/** The same without a member, for moderation and deletion. */
 export async function lockAnyPost(trx: Db, seq: number): Promise<LockedPost> {
   return found(await lockPostBySeq.first(trx, { seq }))
 }
@@ -42,6 +45,7 @@ export function createPost(
 ): Promise<string> {
   const { title, body, hashtags = [], mediaIds = [] } = input
   return platform.write(async (trx) => {
+    await holdAccount(trx, author)
     const board = await resolveBoard(trx, input)
     const attempt = { userId: author.id, key, content: [board, title, body, hashtags, mediaIds] }
     return saveOnce(platform, trx, attempt, async (id) => {

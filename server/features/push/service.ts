@@ -1,4 +1,5 @@
 import type { PushToken } from '#contract/schemas/notifications'
+import { holdSession } from '#server/features/users/sessions'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import type { Platform } from '#server/platform/platform'
@@ -7,7 +8,10 @@ import { FcmClient, FcmRefusal, type Push } from './fcm'
 import { deleteToken, liveTokens, replaceToken } from './queries'
 
 export function registerPhone({ write }: Platform, member: Member, token: PushToken) {
-  return write((trx) => replaceToken(trx, member.sessionId, token))
+  return write(async (trx) => {
+    await holdSession(trx, member.sessionId)
+    await replaceToken(trx, member.sessionId, token)
+  })
 }
 
 /** The keys of the phones that a member is signed in on; none while FCM is not set up. */

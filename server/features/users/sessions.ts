@@ -1,6 +1,7 @@
 import { DAY, instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params } from '#server/platform/database/prepared'
+import { Refusal } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { randomToken, sha256 } from '#server/platform/secrets'
 import type { Member } from '#server/platform/viewer'
@@ -33,6 +34,12 @@ export async function startSession({ clock }: Platform, trx: Db, userId: string)
     .values({ id: sha256(token), userId, expiresAt })
     .execute()
   return token
+}
+
+/** For a write that hangs a row on the session, which may have ended since the request began. */
+export async function holdSession(trx: Db, sessionId: string): Promise<void> {
+  const session = trx.selectFrom('sessions').select('id').where('id', '=', sessionId).forShare()
+  if (!(await session.executeTakeFirst())) throw new Refusal('sign_in_required')
 }
 
 export async function endSession(trx: Db, sessionId: string): Promise<void> {
