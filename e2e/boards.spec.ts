@@ -1,3 +1,5 @@
+import { uploadPhoto } from '#server/testing/media/uploads'
+import { allReport, FIVE_REPORTERS } from '#server/testing/moderation'
 import { chooseCountry, goBack, openTab, row, rowTitles, screen } from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
@@ -116,6 +118,21 @@ test('Community shows everyone the free board, and Mina only her own inquiries',
     'href',
     '/compose?board=inquiry',
   )
+  await expectAccessible(page)
+})
+
+test('Mina’s hidden post stays in her board, marked, with its thumbnail', async ({
+  page,
+  server,
+}) => {
+  const mina = await server.member('Mina')
+  const photo = await uploadPhoto(server, mina, { width: 800, height: 600 })
+  const post = await mina.ask({ title: 'Cheap tickets', mediaIds: [photo.id] })
+  await allReport(await server.members(...FIVE_REPORTERS), post)
+
+  await signIn(page, mina, '/boards')
+  await expect(row(page, 'Cheap tickets')).toContainText('Hidden pending review')
+  await expect(row(page, 'Cheap tickets').locator('img')).toHaveJSProperty('naturalWidth', 240)
   await expectAccessible(page)
 })
 
