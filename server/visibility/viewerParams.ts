@@ -11,6 +11,9 @@ export interface ViewerValues {
 /** The viewer inside a query: a prepared query's parameters, or `bound(viewer)`. */
 export type ViewerParams = Params<ViewerValues>
 
+/** The parameters of a prepared query that takes the viewer and these. */
+export type ViewerAnd<Values> = Params<ViewerValues & Values>
+
 export function viewerValues(viewer: Viewer): ViewerValues {
   return { viewerId: viewer?.id ?? '', viewerIsOperator: flag(viewer?.role === 'operator') }
 }

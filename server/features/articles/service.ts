@@ -7,7 +7,7 @@ import { logAction } from '#server/features/operatorLog/service'
 import { requireCountry } from '#server/features/places/service'
 import { insertPost, updatePost } from '#server/features/posts/queries'
 import { presentPage } from '#server/features/posts/reading'
-import { changePostStatus, excerptOf, lockPost } from '#server/features/posts/writing'
+import { changePostStatus, editedAt, excerptOf, lockPost } from '#server/features/posts/writing'
 import { syncSearchIndex } from '#server/features/search/indexing'
 import { instant } from '#server/platform/clock'
 import { flag } from '#server/platform/database/columns'
@@ -61,8 +61,9 @@ export function createArticle(
 
 export function editArticle(platform: Platform, operator: Member, id: string, article: NewArticle) {
   return platform.write(async (trx) => {
-    const { seq } = await lockArticle(trx, operator, id)
-    await updatePost(trx, seq, { ...postColumns(article), updatedAt: instant(platform.clock) })
+    const post = await lockArticle(trx, operator, id)
+    const { seq } = post
+    await updatePost(trx, seq, { ...postColumns(article), updatedAt: editedAt(platform, post) })
     await saveAndIndex(platform, trx, seq, article)
     await logAction(platform, trx, {
       action: 'article_edited',

@@ -4,7 +4,7 @@ import type { Db } from '#server/platform/database/database'
 import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
 import type { PostsTable } from '#server/platform/database/tables/posts'
 import { postExistsFor } from '#server/visibility/posts'
-import type { ViewerValues } from '#server/visibility/viewerParams'
+import type { ViewerAnd } from '#server/visibility/viewerParams'
 
 /** Whatever changes a post, its counts or its comments takes this lock first. */
 function selectLocked(db: Db) {
@@ -20,11 +20,12 @@ function selectLocked(db: Db) {
       'cityId',
       'likeCount',
       'acceptedCommentId',
+      'updatedAt',
     ])
     .forUpdate()
 }
 
-export const lockPostSeenBy = prepared((db, p: Params<ViewerValues & { id: string }>) =>
+export const lockPostSeenBy = prepared((db, p: ViewerAnd<{ id: string }>) =>
   selectLocked(db)
     .select(selectStanding(db, p.viewerId).as('standing'))
     .where('id', '=', p.id)

@@ -100,6 +100,14 @@ test('an edit changes only what it names, and can move the post between public b
   })
 })
 
+test('every edit has a later time than the one before, however quickly it follows', async () => {
+  const mina = await (await startServer()).member('Mina')
+  const post = await mina.ask()
+  const edited = await mina.patch(`/posts/${post.id}`, { body: '고쳤어요' })
+
+  expect(Date.parse(edited.updatedAt)).toBeGreaterThan(Date.parse(post.updatedAt))
+})
+
 test('no post moves into or out of the inquiry board', async () => {
   const mina = await (await startServer()).member('Mina')
   for (const [from, to] of [

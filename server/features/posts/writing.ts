@@ -95,11 +95,16 @@ export function editPost(
       body,
       excerpt: body && excerptOf(body),
       hashtags: hashtags && JSON.stringify(hashtags),
-      updatedAt: instant(platform.clock),
+      updatedAt: editedAt(platform, post),
     })
     if (mediaIds) await attachMedia(platform, trx, { seq: post.seq, authorId: author.id }, mediaIds)
     await syncSearchIndex(platform, trx, post.seq)
   })
+}
+
+/** Later than the last edit even within one millisecond, since caches tell versions apart by it. */
+export function editedAt({ clock }: Platform, { updatedAt }: LockedPost): string {
+  return new Date(Math.max(clock.now().getTime(), Date.parse(updatedAt) + 1)).toISOString()
 }
 
 export function deleteOwnPost(platform: Platform, author: Member, id: string): Promise<void> {
