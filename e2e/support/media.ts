@@ -67,9 +67,9 @@ export async function touch(page: Page, paths: [Point, Point][], whileHeld?: () 
   await devTools.detach()
 }
 
-/** Waits until the element has stopped moving. */
+/** Waits until the element has stopped moving, without scrolling the page. */
 export async function centreOf(locator): Promise<Point> {
-  await locator.click({ trial: true })
+  await locator.click({ trial: true, scroll: 'none' })
   const { x, y, width, height } = await locator.boundingBox()
   return { x: x + width / 2, y: y + height / 2 }
 }
