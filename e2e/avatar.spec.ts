@@ -2,7 +2,10 @@ import { makePhoto } from '#server/testing/media/photos'
 import { choose } from './support/media'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
-test('Mina sets a profile photo, is told of a bad file, and removes the photo again', async ({ page, server }) => {
+test('Mina sets a profile photo, is told of a bad file, and removes the photo again', async ({
+  page,
+  server,
+}) => {
   const mina = await server.member('Mina')
   await signIn(page, mina, '/my/profile')
   const avatar = page.getByRole('button', { name: 'Change profile photo' })

@@ -4,7 +4,14 @@ import sharp from 'sharp'
 import { makePhoto, redCorner } from '#server/testing/media/photos'
 import { download } from '#server/testing/media/uploads'
 import { LOCATION, makeVideo } from '#server/testing/media/videos'
-import { addPhotos, addVideo, expectUploaded, picker, publish, startComposing } from './support/media'
+import {
+  addPhotos,
+  addVideo,
+  expectUploaded,
+  picker,
+  publish,
+  startComposing,
+} from './support/media'
 import { expect, test } from './support/test'
 
 /** `makePhoto({ width: 96, height: 64 })` through libheif's `heif-enc`: no npm package writes HEVC. */
@@ -16,30 +23,51 @@ const bytesOf = async (server, url: string) => (await download(server, url)).byt
 function withoutEncoder(page) {
   return page.context().route('**/video.worker-*.js', async (route) => {
     const script = await (await route.fetch()).text()
-    await route.fulfill({ contentType: 'text/javascript', body: `delete self.VideoEncoder;${script}` })
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: `delete self.VideoEncoder;${script}`,
+    })
   })
 }
 
-test('a sideways 12 MP photo, a HEIC named .jpg and a transparent PNG all come out right', async ({ page, server }) => {
+test('a sideways 12 MP photo, a HEIC named .jpg and a transparent PNG all come out right', async ({
+  page,
+  server,
+}) => {
   await startComposing(page, server)
   const clear = { width: 50, height: 50, channels: 4, background: '#0000' } as const
   const sticker = await sharp({ create: clear }).png().toBuffer()
-  await addPhotos(page, await makePhoto({ width: 4000, height: 3000, orientation: 6 }), await heic(), sticker)
+  await addPhotos(
+    page,
+    await makePhoto({ width: 4000, height: 3000, orientation: 6 }),
+    await heic(),
+    sticker,
+  )
   await expectUploaded(page, 3)
   await expect(picker(page).locator('img').first()).toHaveJSProperty('naturalHeight', 2048)
 
   const { media } = await publish(page, server)
 
-  expect(media.map(({ width, height }) => `${width}×${height}`)).toEqual(['1536×2048', '96×64', '50×50'])
+  expect(media.map(({ width, height }) => `${width}×${height}`)).toEqual([
+    '1536×2048',
+    '96×64',
+    '50×50',
+  ])
   const files = await Promise.all(media.map(({ url }) => bytesOf(server, url)))
   expect([await redCorner(files[0]), await redCorner(files[1])]).toEqual(['top right', 'top left'])
   expect((await sharp(files[0]).metadata()).exif).toBeUndefined()
   expect((await sharp(files[2]).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255])
 })
 
-test('a portrait 1080p video becomes 720p with its sound and a poster, and without its location', async ({ page, server }) => {
+test('a portrait 1080p video becomes 720p with its sound and a poster, and without its location', async ({
+  page,
+  server,
+}) => {
   await startComposing(page, server)
-  await addVideo(page, await makeVideo({ width: 1920, height: 1080, rotation: 90, container: 'mov' }))
+  await addVideo(
+    page,
+    await makeVideo({ width: 1920, height: 1080, rotation: 90, container: 'mov' }),
+  )
   await expectUploaded(page, 1)
 
   const [video] = (await publish(page, server)).media
@@ -52,7 +80,10 @@ test('a portrait 1080p video becomes 720p with its sound and a poster, and witho
   expect(await (await file.getPrimaryAudioTrack()).getCodec()).toBe('aac')
 })
 
-test('a device that cannot encode sends 1080p as it is, and refuses more with the cause', async ({ page, server }) => {
+test('a device that cannot encode sends 1080p as it is, and refuses more with the cause', async ({
+  page,
+  server,
+}) => {
   await withoutEncoder(page)
   await startComposing(page, server)
 
@@ -67,7 +98,10 @@ test('a device that cannot encode sends 1080p as it is, and refuses more with th
   expect((await bytesOf(server, video.url)).includes(LOCATION)).toBe(false)
 })
 
-test('each bad file fails with its own cause, and nothing of it is sent', async ({ page, server }) => {
+test('each bad file fails with its own cause, and nothing of it is sent', async ({
+  page,
+  server,
+}) => {
   await startComposing(page, server)
   const sent = []
   page.on('request', (request) => request.url().includes('/api/media') && sent.push(request.url()))
