@@ -11,7 +11,7 @@ import {
 import { LANGUAGES } from '../languages'
 import { MIN_AGE, TEXT_LIMITS } from '../limits'
 import { maxRawLength } from '../text'
-import { Id, Instant, line, rule } from './common'
+import { Id, Instant, line, rule, unlessBlank } from './common'
 import { Role } from './users'
 
 export const SignInMethod = z.enum(['email', 'kakao', 'google', 'apple'])
@@ -55,7 +55,7 @@ export const Registration = z.object({
   birthYear: z.number().describe(`At least ${MIN_AGE} years before the current year in Seoul`),
   confirmAge: z.boolean().superRefine(rule(checkAgeConfirmed)),
   agreeTerms: z.boolean().superRefine(rule(checkTermsAgreed)),
-  language: z.enum(LANGUAGES).optional(),
+  language: unlessBlank(z.enum(LANGUAGES).optional()),
 })
 export type Registration = z.infer<typeof Registration>
 
@@ -81,5 +81,7 @@ export const ProfileChanges = z
 export type ProfileChanges = z.infer<typeof ProfileChanges>
 
 export const DeletionOptions = z.object({
-  deleteContent: z.stringbool().default(false).describe('Also deletes public posts and comments'),
+  deleteContent: unlessBlank(z.stringbool().default(false)).describe(
+    'Also deletes public posts and comments',
+  ),
 })

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { BENEFIT_CATEGORIES, checkDealLink, checkValidity } from '../benefits'
 import { TEXT_LIMITS } from '../limits'
-import { CountryCode, Id, line, paragraphs, rule } from './common'
+import { CountryCode, Id, line, paragraphs, rule, unlessBlank } from './common'
 
 const Day = z.iso.date().describe('A calendar day in Seoul, included')
 
@@ -26,7 +26,7 @@ export const Benefit = z.object({
 export type Benefit = z.infer<typeof Benefit>
 
 export const NewBenefit = z
-  .object({ ...fields, active: fields.active.default(true) })
+  .object({ ...fields, active: unlessBlank(fields.active.default(true)) })
   .superRefine((benefit, context) => {
     const problem = checkValidity(benefit)
     if (problem) context.addIssue({ code: 'custom', path: ['validTo'], params: problem })

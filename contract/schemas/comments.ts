@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { PAGE_SIZE, TEXT_LIMITS } from '../limits'
-import { ContentStatus, Id, Instant, pageOf, pageQuery, paragraphs } from './common'
+import { ContentStatus, Id, Instant, pageOf, pageQuery, paragraphs, unlessBlank } from './common'
 import { Author } from './users'
 
 export const Comment = z.object({
@@ -27,14 +27,16 @@ export const CommentPage = pageOf(Comment).extend({
 export type CommentPage = z.infer<typeof CommentPage>
 
 export const CommentQuery = pageQuery(PAGE_SIZE.comments).extend({
-  around: Id.optional().describe('Starts shortly before this comment; 404 when it is gone'),
+  around: unlessBlank(Id.optional()).describe(
+    'Starts shortly before this comment; 404 when it is gone',
+  ),
 })
 export type CommentQuery = z.infer<typeof CommentQuery>
 
 export const NewComment = z.object({
   postId: Id,
   body: paragraphs(TEXT_LIMITS.comment),
-  replyToId: Id.nullish(),
+  replyToId: unlessBlank(Id.nullish()),
 })
 export type NewComment = z.infer<typeof NewComment>
 

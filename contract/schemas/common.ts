@@ -37,10 +37,22 @@ function text(clean: (raw: string) => string, range: LengthRange) {
 export const line = (range: LengthRange) => text(cleanLine, range)
 export const paragraphs = (range: LengthRange) => text(cleanText, range)
 
+/** For an optional input. A URL template sends `cityId=` for "none", and many clients send null. */
+export function unlessBlank<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess((value) => (value === '' || value === null ? undefined : value), schema)
+}
+
 export function pageQuery(size: number = PAGE_SIZE.default) {
   return z.object({
     cursor: z.string().max(500).optional(),
-    limit: z.coerce.number().int().min(1).max(PAGE_SIZE.max).default(size),
+    limit: unlessBlank(
+      z.coerce
+        .number()
+        .int()
+        .min(1)
+        .overwrite((limit) => Math.min(limit, PAGE_SIZE.max))
+        .default(size),
+    ).describe(`A page has at most ${PAGE_SIZE.max} items`),
   })
 }
 export const PageQuery = pageQuery()
@@ -58,7 +70,6 @@ export interface Page<Item> {
 export const IdempotencyHeaders = z.object({
   [IDEMPOTENCY_HEADER]: z
     .string()
-    .min(1)
     .max(200)
     .optional()
     .describe('Sending again with the same key saves once'),

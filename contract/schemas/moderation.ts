@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { TEXT_LIMITS } from '../limits'
 import { MAX_SUSPENSIONS_AT_ONCE, REPORT_REASONS } from '../moderation'
-import { ContentStatus, Id, Instant, line, PageQuery } from './common'
+import { ContentStatus, Id, Instant, line, PageQuery, unlessBlank } from './common'
 import { Media } from './media'
 import { Post } from './posts'
 import { Author } from './users'
@@ -25,13 +25,15 @@ export type ActiveAccount = z.infer<typeof ActiveAccount>
 
 export const AccountQuery = PageQuery.extend({
   q: line(TEXT_LIMITS.searchQuery).default('').describe('Part of a nickname'),
-  suspended: z.stringbool().default(false).describe('Only suspended accounts'),
+  suspended: unlessBlank(z.stringbool().default(false)).describe('Only suspended accounts'),
 })
 export type AccountQuery = z.infer<typeof AccountQuery>
 
 export const NewSuspensions = z.object({
   userIds: z.array(Id).min(1).max(MAX_SUSPENSIONS_AT_ONCE),
-  removeContent: z.boolean().default(false).describe('Also deletes their posts and comments'),
+  removeContent: unlessBlank(z.boolean().default(false)).describe(
+    'Also deletes their posts and comments',
+  ),
 })
 export type NewSuspensions = z.infer<typeof NewSuspensions>
 

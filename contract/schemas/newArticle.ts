@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { checkOptionalText } from '../articles'
 import { TEXT_LIMITS, type LengthRange } from '../limits'
 import { ArticleDetails } from './articles'
-import { CountryCode, line, paragraphs, rule } from './common'
+import { CountryCode, line, paragraphs, rule, unlessBlank } from './common'
 import { Hashtags } from './posts'
 
 /** Blank or left out, it is stored as null. */
@@ -18,8 +18,8 @@ export const NewArticle = z.object({
   body: paragraphs(TEXT_LIMITS.articleBody),
   titleEn: optional(line, TEXT_LIMITS.title),
   bodyEn: optional(paragraphs, TEXT_LIMITS.articleBody),
-  hashtags: Hashtags.default([]),
-  topic: ArticleDetails.shape.topic.default('general'),
-  pinned: z.boolean().default(true),
+  hashtags: unlessBlank(Hashtags.default([])),
+  topic: unlessBlank(ArticleDetails.shape.topic.default('general')),
+  pinned: unlessBlank(z.boolean().default(true)),
 })
 export type NewArticle = z.infer<typeof NewArticle>

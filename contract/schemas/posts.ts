@@ -12,6 +12,7 @@ import {
   PageQuery,
   paragraphs,
   rule,
+  unlessBlank,
 } from './common'
 import { Media } from './media'
 import { CityName } from './places'
@@ -64,12 +65,12 @@ export const Hashtags = z
 
 export const NewPost = z.object({
   boardType: BoardType,
-  countryCode: CountryCode.nullish(),
-  cityId: Id.nullish(),
+  countryCode: unlessBlank(CountryCode.nullish()),
+  cityId: unlessBlank(Id.nullish()),
   title: line(TEXT_LIMITS.title),
   body: paragraphs(TEXT_LIMITS.body),
-  hashtags: Hashtags.optional(),
-  mediaIds: z.array(Id).optional(),
+  hashtags: unlessBlank(Hashtags.optional()),
+  mediaIds: unlessBlank(z.array(Id).optional()),
 })
 export type NewPost = z.infer<typeof NewPost>
 
@@ -80,10 +81,6 @@ export const PostSort = z.enum(['new', 'likes'])
 export type PostSort = z.infer<typeof PostSort>
 
 export const Scope = z.union([z.enum(['all', 'free', 'inquiry']), CountryCode])
-
-/** Clients that fill in a URL template send `cityId=` for "none". */
-const unlessBlank = <Schema extends z.ZodType>(schema: Schema) =>
-  z.preprocess((value) => (value === '' ? undefined : value), schema)
 
 export const BoardQuery = PageQuery.extend({
   scope: unlessBlank(Scope.default('all')),
@@ -99,7 +96,9 @@ export const BoardQuery = PageQuery.extend({
 })
 export type BoardQuery = z.infer<typeof BoardQuery>
 
-export const Switch = z.object({ on: z.boolean().optional().describe('Left out, it toggles') })
+export const Switch = z.object({
+  on: unlessBlank(z.boolean().optional()).describe('Left out, it toggles'),
+})
 
 export const LikeState = z.object({ liked: z.boolean(), likeCount: z.int() })
 export type LikeState = z.infer<typeof LikeState>

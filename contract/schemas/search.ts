@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { TEXT_LIMITS } from '../limits'
-import { CountryCode, Id, line, pageOf, PageQuery } from './common'
+import { CountryCode, Id, line, pageOf, PageQuery, unlessBlank } from './common'
 import { BoardQuery, Post } from './posts'
 
 const SearchText = line(TEXT_LIMITS.searchQuery).default('')
@@ -18,7 +18,9 @@ export type SearchPage = z.infer<typeof SearchPage>
 
 export const SimilarQuery = z.object({
   title: SearchText,
-  country: CountryCode.optional().describe('Questions about this country are preferred'),
-  except: Id.optional().describe('The post that is being edited'),
+  country: unlessBlank(CountryCode.optional()).describe(
+    'Questions about this country are preferred',
+  ),
+  except: unlessBlank(Id.optional()).describe('The post that is being edited'),
 })
 export type SimilarQuery = z.infer<typeof SimilarQuery>
