@@ -100,6 +100,20 @@ test('an edit changes only what it names, and can move the post between public b
   })
 })
 
+test('an edit that names only a city or another country moves the post there', async () => {
+  const mina = await (await startServer()).member('Mina')
+  const { id: cityId } = await mina.city('JP', 'Osaka')
+  const path = `/posts/${(await mina.ask()).id}`
+
+  expect(await mina.patch(path, { cityId })).toMatchObject({ boardType: 'city', cityId })
+  expect(await mina.patch(path, { countryCode: 'JP' })).toMatchObject({ cityId })
+  expect(await mina.patch(path, { countryCode: 'VN' })).toMatchObject({
+    boardType: 'country',
+    countryCode: 'VN',
+    cityId: null,
+  })
+})
+
 test('every edit has a later time than the one before, however quickly it follows', async () => {
   const mina = await (await startServer()).member('Mina')
   const post = await mina.ask()

@@ -1,5 +1,5 @@
 import type { ContentStatus } from '#contract/schemas/common'
-import type { NewPost, PostChanges } from '#contract/schemas/posts'
+import type { BoardType, NewPost, PostChanges } from '#contract/schemas/posts'
 import { truncateChars } from '#contract/text'
 import { refuseBannedWords } from '#server/features/bannedWords/service'
 import { setPostMedia } from '#server/features/media/service'
@@ -81,7 +81,7 @@ export function editPost(
     const post = await lockOwnPost(trx, author, id)
     if (post.status === 'hidden') throw new Refusal('post_hidden')
     const board = await resolveBoard(trx, {
-      boardType: changes.boardType ?? boardTypeOf(post),
+      boardType: changes.boardType ?? impliedBoardType(post, changes),
       countryCode: changes.countryCode ?? post.countryCode,
       cityId: changes.cityId ?? post.cityId,
     })
@@ -141,6 +141,12 @@ export async function attachMedia(
 ) {
   const coverMediaId = await setPostMedia(platform, trx, post, mediaIds)
   await updatePost(trx, post.seq, { coverMediaId })
+}
+
+/** An edit that names another place and no board moves the post to that place's board. */
+function impliedBoardType(post: LockedPost, { countryCode, cityId }: PostChanges): BoardType {
+  if (cityId) return 'city'
+  return countryCode && countryCode !== post.countryCode ? 'country' : boardTypeOf(post)
 }
 
 async function resolveBoard(
