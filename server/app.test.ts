@@ -74,3 +74,12 @@ test('the OpenAPI document says what every call does and answers', async () => {
   ).toContain('title')
   expect(calls.filter(({ summary, responses }) => !summary || !responses.default)).toEqual([])
 })
+
+test('a call without a body works whatever its client labels it, and with a trailing slash', async () => {
+  const mina = await (await startServer()).member('Mina')
+  const like = `/posts/${(await mina.ask()).id}/like/`
+  const form = { 'content-type': 'application/x-www-form-urlencoded' }
+
+  expect(await mina.post(like, undefined, form)).toMatchObject({ liked: true })
+  expect(await mina.post(like, undefined, JSON_TYPE)).toMatchObject({ liked: false })
+})

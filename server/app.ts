@@ -4,7 +4,9 @@ import { MAX_JSON_BYTES } from '#contract/limits'
 import manifest from '../package.json' with { type: 'json' }
 import { FEATURES } from './features'
 import { identify } from './features/users/sessions'
+import { HOUR } from './platform/clock'
 import { guardRoutes } from './platform/http/access'
+import { parseBodies } from './platform/http/bodies'
 import { compressAnswers } from './platform/http/compression'
 import { sendError } from './platform/http/errorHandler'
 import { describeApi } from './platform/http/openApi'
@@ -29,12 +31,15 @@ export async function buildApp(platform: Platform, options: AppOptions = {}) {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    routerOptions: { ignoreTrailingSlash: true },
+    // Long enough for the largest video on a poor connection.
+    requestTimeout: HOUR,
     frameworkErrors: sendError,
   })
   app.setValidatorCompiler(validateRequest)
   app.setSerializerCompiler(options.checkResponses ? serializeChecked : serializeUnchecked)
   app.setErrorHandler(sendError)
-  acceptEmptyJson(app)
+  parseBodies(app)
   if (config.logLevel === 'debug') logRequests(app)
 
   await secure(app, config)
@@ -64,20 +69,6 @@ async function mountFeatures(app: FastifyInstance, platform: Platform) {
     if (api) await mount(api, '/api')
     if (pages) await mount(pages, '')
   }
-}
-
-/** Many clients label every request as JSON, with a body or without. */
-function acceptEmptyJson(app: FastifyInstance) {
-  const parseJson = app.getDefaultJsonParser('error', 'error')
-  app.removeAllContentTypeParsers()
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => {
-      if (body === '') done(null, undefined)
-      else void parseJson(request, body, done)
-    },
-  )
 }
 
 /** The route's pattern rather than the address, whose query can hold a signature or a code. */
