@@ -7,6 +7,12 @@ export const MAX_SEQ = 2 ** 31 - 1
 
 export const Seq = z.int().min(0).max(MAX_SEQ)
 
+/** The newest `limit` rows whose key is below `before`. */
+export interface Window {
+  before: number
+  limit: number
+}
+
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url')
 }
@@ -36,7 +42,7 @@ export function toPage<Row>(
 /** Pages any list that runs newest first by an increasing key. */
 export async function newestFirst<Row extends { seq: number }>(
   { cursor, limit }: { cursor?: string; limit: number },
-  load: (window: { before: number; limit: number }) => Promise<Row[]>,
+  load: (window: Window) => Promise<Row[]>,
 ): Promise<Page<Row>> {
   const rows = await load({ before: decodeCursor(Seq, cursor) ?? MAX_SEQ, limit: limit + 1 })
   return toPage(rows, limit, (last) => last.seq)

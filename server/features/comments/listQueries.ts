@@ -1,11 +1,9 @@
 import { AUTHOR_COLUMNS } from '#server/features/users/authors'
 import type { Db } from '#server/platform/database/database'
-import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
+import { prepared, type RowOf } from '#server/platform/database/prepared'
 import { commentIsReadableBy } from '#server/visibility/comments'
 import { postExistsFor, postIsReadableBy } from '#server/visibility/posts'
-import type { ViewerParams, ViewerValues } from '#server/visibility/viewerParams'
-
-type With<Values> = Params<ViewerValues & Values>
+import type { ViewerAnd, ViewerParams } from '#server/visibility/viewerParams'
 
 function selectReadable(db: Db, viewer: ViewerParams) {
   return db
@@ -29,7 +27,7 @@ function selectReadable(db: Db, viewer: ViewerParams) {
     .where(commentIsReadableBy(viewer))
 }
 
-export const commentsByIds = prepared((db, p: With<{ ids: string[] }>) =>
+export const commentsByIds = prepared((db, p: ViewerAnd<{ ids: string[] }>) =>
   selectReadable(db, p).where((eb) => eb('comments.id', '=', eb.fn.any(p.ids))),
 )
 
@@ -38,7 +36,7 @@ export type CommentRow = RowOf<typeof commentsByIds>
 export type Direction = 'later' | 'earlier'
 
 export const commentsOfPost = prepared(
-  (db, p: With<{ postId: string; from: number; limit: number }>, direction: Direction) =>
+  (db, p: ViewerAnd<{ postId: string; from: number; limit: number }>, direction: Direction) =>
     selectReadable(db, p)
       .where(
         'comments.postSeq',
@@ -50,7 +48,7 @@ export const commentsOfPost = prepared(
       .limit(p.limit),
 )
 
-export const ownComments = prepared((db, p: With<{ before: number; limit: number }>) =>
+export const ownComments = prepared((db, p: ViewerAnd<{ before: number; limit: number }>) =>
   selectReadable(db, p)
     .select('posts.title as postTitle')
     .where('comments.authorId', '=', p.viewerId)
@@ -59,6 +57,6 @@ export const ownComments = prepared((db, p: With<{ before: number; limit: number
     .limit(p.limit),
 )
 
-export const existingPost = prepared((db, p: With<{ postId: string }>) =>
+export const existingPost = prepared((db, p: ViewerAnd<{ postId: string }>) =>
   db.selectFrom('posts').select('seq').where('id', '=', p.postId).where(postExistsFor(p)),
 )

@@ -20,9 +20,11 @@ import {
 } from '#contract/schemas/posts'
 import { getPostDetail } from '#server/features/comments/reading'
 import { EVEN_IF_SUSPENDED, PUBLIC } from '#server/platform/http/access'
+import { sendPage } from '#server/platform/http/renderedPages'
 import type { Routes } from '#server/platform/http/routes'
+import { listBoard } from './boards'
 import { setBookmark, setLike } from './marking'
-import { listBoard, listBookmarks, listOwnPosts, listPostsByIds } from './reading'
+import { listBookmarks, listOwnPosts, listPostsByIds } from './reading'
 import { createPost, deleteOwnPost, editPost } from './writing'
 
 const postList = { 200: pageOf(Post) }
@@ -35,10 +37,10 @@ export const postRoutes: Routes = (router, platform) => {
       config: PUBLIC,
       schema: { summary: 'A page of a board', querystring: BoardQuery, response: postList },
     },
-    async ({ viewer, query }) =>
-      query.ids
-        ? { items: await listPostsByIds(platform, viewer, query.ids), nextCursor: null }
-        : listBoard(platform, viewer, query),
+    async ({ viewer, query }, reply) => {
+      if (!query.ids) return sendPage(reply, await listBoard(platform, viewer, query))
+      return { items: await listPostsByIds(platform, viewer, query.ids), nextCursor: null }
+    },
   )
 
   router.post(

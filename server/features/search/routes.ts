@@ -1,8 +1,9 @@
 import { pageOf } from '#contract/schemas/common'
 import { Post } from '#contract/schemas/posts'
 import { SearchPage, SearchQuery, SimilarQuery } from '#contract/schemas/search'
-import { listPostsBySeqs } from '#server/features/posts/reading'
+import { renderPostsBySeqs } from '#server/features/posts/rowCache'
 import { PUBLIC } from '#server/platform/http/access'
+import { sendPage } from '#server/platform/http/renderedPages'
 import type { Routes } from '#server/platform/http/routes'
 import { searchPosts } from './searching'
 import { findSimilarQuestions } from './similar'
@@ -18,9 +19,9 @@ export const searchRoutes: Routes = (router, platform) => {
         response: { 200: SearchPage },
       },
     },
-    async ({ viewer, query }) => {
+    async ({ viewer, query }, reply) => {
       const { seqs, ...page } = await searchPosts(platform, viewer, query)
-      return { items: await listPostsBySeqs(platform, viewer, seqs), ...page }
+      return sendPage(reply, { items: await renderPostsBySeqs(platform, viewer, seqs), ...page })
     },
   )
 
@@ -34,9 +35,12 @@ export const searchRoutes: Routes = (router, platform) => {
         response: { 200: pageOf(Post) },
       },
     },
-    async ({ viewer, query }) => {
+    async ({ viewer, query }, reply) => {
       const seqs = await findSimilarQuestions(platform, viewer, query)
-      return { items: await listPostsBySeqs(platform, viewer, seqs), nextCursor: null }
+      return sendPage(reply, {
+        items: await renderPostsBySeqs(platform, viewer, seqs),
+        nextCursor: null,
+      })
     },
   )
 }

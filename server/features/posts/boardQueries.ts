@@ -1,0 +1,56 @@
+import { sql } from 'kysely'
+import type { Db } from '#server/platform/database/database'
+import { prepared } from '#server/platform/database/prepared'
+import type { Window } from '#server/platform/paging'
+import { postIsListedFor } from '#server/visibility/posts'
+import type { ViewerAnd } from '#server/visibility/viewerParams'
+import { fromPosts, rowColumns, stampColumns } from './listQueries'
+
+export interface BoardShape {
+  feed: 'places' | 'free' | 'inquiry'
+  /** The column that must equal `within`. */
+  narrowBy: 'countryCode' | 'cityId' | 'authorId' | null
+  /** The likes order takes two runs: SQLite would scan all ties to seek by likes and key at once. */
+  run: 'newest' | 'equallyLiked' | 'lessLiked'
+  unanswered: boolean
+}
+
+export interface BoardValues extends Window {
+  within: string
+  likes: number
+  startedAt: string
+}
+
+// The feed and the filter are literals, or the database could not choose their partial index.
+function fromBoard(db: Db, p: ViewerAnd<BoardValues>, shape: BoardShape) {
+  let query = fromPosts(db).where(postIsListedFor(p)).limit(p.limit)
+  if (shape.narrowBy !== 'cityId') query = query.where('posts.feed', '=', sql.lit(shape.feed))
+  if (shape.narrowBy) query = query.where(`posts.${shape.narrowBy}`, '=', p.within)
+  if (shape.unanswered) query = query.where('posts.answerCount', '=', sql.lit(0))
+  if (shape.run === 'newest') {
+    return query.where('posts.seq', '<', p.before).orderBy('posts.seq', 'desc')
+  }
+
+  // A post that lost a like since the first page may have been shown higher up already.
+  query = query.where(sql<boolean>`(
+    posts."unlikedAt" is null or posts."unlikedAt" < ${p.startedAt}
+    or (posts."peakLikeCount", posts.seq) < (${p.likes}, ${p.before})
+  )`)
+  return shape.run === 'equallyLiked'
+    ? query
+        .where('posts.likeCount', '=', p.likes)
+        .where('posts.seq', '<', p.before)
+        .orderBy('posts.seq', 'desc')
+    : query
+        .where('posts.likeCount', '<', p.likes)
+        .orderBy('posts.likeCount', 'desc')
+        .orderBy('posts.seq', 'desc')
+}
+
+export const boardRows = prepared((db, p: ViewerAnd<BoardValues>, shape: BoardShape) =>
+  fromBoard(db, p, shape).select(rowColumns(p)),
+)
+
+export const boardStamps = prepared((db, p: ViewerAnd<BoardValues>, shape: BoardShape) =>
+  fromBoard(db, p, shape).select(stampColumns(p)),
+)
