@@ -24,6 +24,7 @@ try {
   if (error instanceof CommandError || error instanceof Refusal) console.error(error.message)
   else if (outageOf(error))
     console.error(`The database or storage cannot be used: ${String(error)}`)
+  else if (error instanceof Error && 'syscall' in error) console.error(error.message)
   else console.error(error)
   process.exit(1)
 }

@@ -4,7 +4,7 @@ import type { Role } from '#contract/schemas/users'
 import { createResetLink } from '#server/features/accounts/passwordReset'
 import { changeRole } from '#server/features/accounts/profile'
 import { CommandError } from '#server/platform/errors'
-import { withPlatform } from './withPlatform'
+import { withExistingInstall } from './withPlatform'
 
 export function addAccountCommands(program: Command) {
   const operator = program.command('operator').description('appoint and dismiss operators')
@@ -24,7 +24,7 @@ export function addAccountCommands(program: Command) {
 }
 
 function setRole(nickname: string, role: Role) {
-  return withPlatform(async (platform) => {
+  return withExistingInstall(async (platform) => {
     const name = await changeRole(platform, nickname, role)
     if (!name) throw new CommandError(`No member has the nickname “${nickname}”.`)
     console.log(`${name} is now ${role === 'operator' ? 'an operator' : 'an ordinary member'}.`)
@@ -32,7 +32,7 @@ function setRole(nickname: string, role: Role) {
 }
 
 function printResetLink(email: string) {
-  return withPlatform(async (platform) => {
+  return withExistingInstall(async (platform) => {
     const link = await createResetLink(platform, cleanEmail(email))
     if (!link) throw new CommandError(`No account signs in with the address “${email}”.`)
     console.log(link)

@@ -2,12 +2,11 @@ import { existsSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import type { Command } from 'commander'
 import { loadSnapshot, takeSnapshot } from '#server/features/backup/snapshot'
-import { loadConfig, type Config } from '#server/platform/config/config'
+import { loadConfig } from '#server/platform/config/config'
 import { PostgresUrl } from '#server/platform/config/core'
-import { SQLITE_FILE } from '#server/platform/database/database'
 import { CommandError } from '#server/platform/errors'
 import { createStorage } from '#server/platform/storage/storage'
-import { withPlatform } from './withPlatform'
+import { withExistingInstall } from './withPlatform'
 
 const loadArchive = () => import('#server/features/backup/archive')
 
@@ -27,12 +26,10 @@ export function addDataCommands(program: Command) {
 }
 
 async function backUp(file: string) {
-  const config = loadConfig(process.env)
-  if (!config.databaseUrl) requireEmbeddedData(config)
   if (existsSync(file)) throw new CommandError(`${file} already exists. Choose another name.`)
   if (!existsSync(dirname(file))) throw new CommandError(`There is no folder ${dirname(file)}.`)
   const { writeArchive } = await loadArchive()
-  await withPlatform((platform) => writeArchive(file, takeSnapshot(platform)), config)
+  await withExistingInstall((platform) => writeArchive(file, takeSnapshot(platform)))
   console.log(`Saved ${file}. It holds members’ private data, so keep it private.`)
 }
 
@@ -48,8 +45,7 @@ async function copyTo(databaseUrl: string) {
     throw new CommandError('Give an address that starts with postgres://')
   }
   const config = loadConfig(process.env)
-  requireEmbeddedData(config)
-  await withPlatform(
+  await withExistingInstall(
     async (source) => {
       // Files that are already where they belong are not on this disk, and are passed over.
       const onDisk = { ...source, storage: createStorage({ ...config, s3: null }) }
@@ -59,11 +55,4 @@ async function copyTo(databaseUrl: string) {
     { ...config, databaseUrl: undefined },
   )
   console.log('Copied. Set DATABASE_URL to that address and start the server.')
-}
-
-/** Opening a mistyped folder would make an empty install, and a convincing backup of it. */
-function requireEmbeddedData({ dataDir }: Config) {
-  if (!existsSync(join(dataDir, SQLITE_FILE))) {
-    throw new CommandError(`There is no embedded database in ${dataDir}. Check DATA_DIR.`)
-  }
 }

@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
 import { prepareFeatures } from '#server/features'
 import { loadConfig } from '#server/platform/config/config'
+import { SQLITE_FILE } from '#server/platform/database/database'
+import { CommandError } from '#server/platform/errors'
 import { openPlatform, type Platform } from '#server/platform/platform'
 
 /** Runs a command on the install that the settings name, migrated and with its shipped content. */
@@ -14,4 +18,15 @@ export async function withPlatform(
   } finally {
     await platform.db.destroy()
   }
+}
+
+/** The same, for a command that would otherwise make an empty install in a mistyped folder. */
+export function withExistingInstall(
+  run: (platform: Platform) => Promise<void>,
+  config = loadConfig(process.env),
+): Promise<void> {
+  if (!config.databaseUrl && !existsSync(join(config.dataDir, SQLITE_FILE))) {
+    throw new CommandError(`There is no embedded database in ${config.dataDir}. Check DATA_DIR.`)
+  }
+  return withPlatform(run, config)
 }
