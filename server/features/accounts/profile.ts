@@ -7,11 +7,11 @@ import { logAction } from '#server/features/operatorLog/service'
 import { startSession } from '#server/features/users/sessions'
 import { flag } from '#server/platform/database/columns'
 import type { Db } from '#server/platform/database/database'
-import { found, Refusal } from '#server/platform/errors'
+import { CommandError, found, Refusal } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import type { Member } from '#server/platform/viewer'
 import { publicFileUrl } from '#server/visibility/files'
-import { findByNickname, lockUser, profileOf, updateUser } from './queries'
+import { lockByNickname, lockUser, profileOf, updateUser } from './queries'
 
 /** PostgreSQL's code and SQLite's. */
 const UNIQUE_VIOLATIONS: unknown[] = ['23505', 'SQLITE_CONSTRAINT_UNIQUE']
@@ -72,7 +72,10 @@ export async function claimNickname(trx: Db, userId: string, nickname: string): 
 /** Gives the nickname as it is spelled, or nothing when no member has it. */
 export function changeRole(platform: Platform, nickname: string, role: Role) {
   return platform.write(async (trx) => {
-    const user = await findByNickname(trx, comparisonKey(nickname))
+    const user = await lockByNickname(trx, comparisonKey(nickname))
+    if (user?.suspendedAt && role === 'operator') {
+      throw new CommandError(`${user.nickname} is suspended. Reinstate the account first.`)
+    }
     if (user && user.role !== role) {
       await updateUser(trx, user.id, { role })
       const action = role === 'operator' ? 'operator_granted' : 'operator_revoked'

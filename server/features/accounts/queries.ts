@@ -43,11 +43,12 @@ export function lockUser(trx: Db, id: string) {
     .executeTakeFirst()
 }
 
-export function findByNickname(db: Db, nicknameKey: string) {
-  return db
+export function lockByNickname(trx: Db, nicknameKey: string) {
+  return trx
     .selectFrom('users')
-    .select(['id', 'nickname', 'role'])
+    .select(['id', 'nickname', 'role', 'suspendedAt'])
     .where('nicknameKey', '=', nicknameKey)
+    .forUpdate()
     .executeTakeFirst()
 }
 

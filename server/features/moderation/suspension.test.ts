@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { changeRole } from '#server/features/accounts/profile'
 import { MINUTE } from '#server/platform/clock'
 import { ids } from '#server/testing/client'
 import { startCommunity } from '#server/testing/community'
@@ -112,6 +113,14 @@ test('naming an operator, oneself or nobody suspends no one', async () => {
     expect(error.code).toBe(code)
   }
   expect(await olive.all('/operator/members?suspended=true')).toEqual([])
+})
+
+test('a suspended member cannot be made an operator', async () => {
+  const { platform, joon, olive } = await startCommunity()
+  await suspend(olive, [joon])
+
+  await expect(changeRole(platform, 'Joon', 'operator')).rejects.toThrow('Joon is suspended')
+  expect((await joon.get('/me')).role).toBe('member')
 })
 
 test('members are found by any part of a nickname, the exact one first, then the newest', async () => {
