@@ -22,3 +22,30 @@ test('a city that an operator renamed stays renamed, and single, after a restart
   expect((await guest.get('/countries/JP/cities')).items).toHaveLength(before.items.length)
   expect(await guest.city('JP', 'Osaka')).toBeUndefined()
 })
+
+test('a city that Olive sends several times at once is added once', async () => {
+  const olive = await (await startServer()).operator()
+  const city = { countryCode: 'JP', nameKo: '이네', nameEn: 'Ine' }
+  await Promise.all([1, 2, 3, 4].map(() => olive.get('/me')))
+
+  const answers = await Promise.all([1, 2, 3, 4].map(() => olive.attempt('POST', '/cities', city)))
+
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409])
+})
+
+test('a city that Olive added is not doubled by a release that ships it', async () => {
+  const { db, operator, platform } = await startServer()
+  const olive = await operator()
+  await db.deleteFrom('cities').where('nameEn', '=', 'Osaka').execute()
+  await db.deleteFrom('shippedContent').where('key', '=', 'city:JP:Osaka').execute()
+  const { id } = await olive.post('/cities', {
+    countryCode: 'JP',
+    nameKo: '오사카',
+    nameEn: 'Osaka',
+  })
+
+  await loadShippedCities(platform)
+
+  const { items } = await olive.get('/countries/JP/cities')
+  expect(items.filter(({ nameEn }) => nameEn === 'Osaka')).toMatchObject([{ id }])
+})

@@ -11,13 +11,11 @@ import { insertCities, selectCities, selectCity, updateCityNames } from './queri
 
 const AFTER_SHIPPED_CITIES = 1000
 
+const keyOf = ({ countryCode, nameEn }: NewCity) => `city:${countryCode}:${nameEn}`
+
 export function loadShippedCities({ write }: Platform): Promise<void> {
   return write(async (trx) => {
-    const cities = await claimUnloaded(
-      trx,
-      shippedCities,
-      (city) => `city:${city.countryCode}:${city.nameEn}`,
-    )
+    const cities = await claimUnloaded(trx, shippedCities, keyOf)
     await insertCities(
       trx,
       cities.map(({ rank, aliases, ...names }) => ({
@@ -47,19 +45,21 @@ export function requireCountry(code: string | null | undefined, field = 'country
 
 export async function addCity(trx: Db, input: NewCity): Promise<City> {
   const city = { ...input, id: randomUUID(), countryCode: requireCountry(input.countryCode) }
-  await refuseTakenNames(trx, city)
+  await claimNames(trx, city)
   await insertCities(trx, [{ ...city, aliases: '[]', sortOrder: AFTER_SHIPPED_CITIES }])
   return { ...city, aliases: [] }
 }
 
 export async function renameCity(trx: Db, id: string, names: CityNames): Promise<City> {
   const city = { ...found(await findCity(trx, id)), ...names }
-  await refuseTakenNames(trx, city)
+  await claimNames(trx, city)
   await updateCityNames(trx, id, names)
   return city
 }
 
-async function refuseTakenNames(trx: Db, city: Omit<City, 'aliases'>) {
+async function claimNames(trx: Db, city: Omit<City, 'aliases'>) {
+  // A later release then ships no twin, and the same city sent twice at once waits its turn here.
+  await claimUnloaded(trx, [city], keyOf)
   const others = (await selectCities(trx, city.countryCode)).filter(({ id }) => id !== city.id)
   for (const field of ['nameKo', 'nameEn'] as const) {
     if (others.some((other) => comparisonKey(other[field]) === comparisonKey(city[field]))) {
