@@ -57,7 +57,8 @@ async function askedRange(storage: Storage, key: string, header: string | undefi
   if (!header) return undefined
   const total = found(await storage.sizeOf(key))
   const ranges = parseRange(total, header, { combine: true })
-  if (ranges === -1) return { range: null, total }
+  // The parser also refuses to give the last bytes of a file that is shorter than that.
+  if (ranges === -1) return header.startsWith('bytes=-') ? undefined : { range: null, total }
   const range = ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1 && ranges[0]
   return range ? { range, total } : undefined
 }

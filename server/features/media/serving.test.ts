@@ -44,7 +44,9 @@ describe.each(hasS3 ? ['disk', 'S3'] : ['disk'])('from %s', (store) => {
     }
     const beyond = await download(server, video.url, { range: `bytes=${size}-` })
     expect([beyond.status, beyond.headers.get('content-range')]).toEqual([416, `bytes */${size}`])
-    expect((await download(server, video.url, { range: 'pages' })).status).toBe(200)
+    for (const range of ['pages', `bytes=-${size + 1}`]) {
+      expect((await download(server, video.url, { range })).status).toBe(200)
+    }
 
     const head = await fetch(new URL(video.url, server.url), { method: 'HEAD' })
     expect(head.headers.get('content-length')).toBe(String(size))
