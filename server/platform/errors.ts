@@ -27,6 +27,11 @@ export class Refusal extends Error {
   }
 }
 
+/** Refuses with what one of the contract's rules found, if anything. */
+export function refuse(problem: Problem | undefined, field?: string): void {
+  if (problem) throw new Refusal(problem.code, { field, details: problem.details })
+}
+
 export function found<Value>(value: Value | undefined | null): Value {
   if (value === undefined || value === null) throw new Refusal('not_found')
   return value

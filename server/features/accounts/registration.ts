@@ -3,7 +3,7 @@ import { checkBirthYear } from '#contract/accounts'
 import type { Registration, Session } from '#contract/schemas/accounts'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
-import { Refusal } from '#server/platform/errors'
+import { Refusal, refuse } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { keyedHash } from '#server/platform/secrets'
 import { claimNickname, openSession } from './profile'
@@ -20,8 +20,7 @@ export function identityHash({ signingKey }: Platform, { provider, subject }: Id
 }
 
 export function requireAge({ clock }: Platform, birthYear: number): void {
-  const problem = checkBirthYear(birthYear, clock.now())
-  if (problem) throw new Refusal(problem.code, { field: 'birthYear', details: problem.details })
+  refuse(checkBirthYear(birthYear, clock.now()), 'birthYear')
 }
 
 export async function refuseBarred(platform: Platform, trx: Db, identity: Identity): Promise<void> {

@@ -1,8 +1,7 @@
 import { checkMediaCount, checkVideoCount } from '#contract/media'
 import type { Media } from '#contract/schemas/media'
-import type { Problem } from '#contract/text'
 import type { Db } from '#server/platform/database/database'
-import { found, Refusal } from '#server/platform/errors'
+import { found, Refusal, refuse } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { fileAccess, publicFileUrl, signFiles } from '#server/visibility/files'
 import { eraseFilesOf, erasePostMedia } from './erasing'
@@ -90,10 +89,6 @@ export async function claimPoster(trx: Db, ownerId: string, posterId: string) {
   if (photo?.state === 'poster' && (await takePosterFromSlots(trx, ownerId, posterId))) return
   if (photo?.state !== 'uploaded') throw unavailable(posterId, 'posterId')
   await updateMedia(trx, posterId, { state: 'poster' })
-}
-
-export function refuse(problem: Problem | undefined, field?: string): void {
-  if (problem) throw new Refusal(problem.code, { field, details: problem.details })
 }
 
 async function lockPhoto(trx: Db, ownerId: string, id: string) {

@@ -6,7 +6,7 @@ import type { Media, MediaKind, NewUpload } from '#contract/schemas/media'
 import { takeTurns } from '#contract/turns'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
-import { found, Refusal } from '#server/platform/errors'
+import { found, Refusal, refuse } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { spendRateLimit } from '#server/platform/rateLimits'
 import { withScratchFolder } from '#server/platform/storage/scratch'
@@ -15,7 +15,7 @@ import { FILE_VARIANTS, type FileVariant } from '#server/visibility/files'
 import { eraseFilesOf } from './erasing'
 import { storedFile } from './files'
 import { insertMedia, lockOwnMedia, mediaWithUse, updateMedia } from './queries'
-import { claimPoster, getOwnMedia, refuse } from './service'
+import { claimPoster, getOwnMedia } from './service'
 
 export interface CleanMedia extends Size {
   durationSec: number | null

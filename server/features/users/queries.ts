@@ -6,5 +6,5 @@ export async function hasMembers(db: Db): Promise<boolean> {
 
 export async function hasOperator(db: Db): Promise<boolean> {
   const operators = db.selectFrom('users').select('id').where('role', '=', 'operator')
-  return !!(await operators.where('deletedAt', 'is', null).limit(1).executeTakeFirst())
+  return !!(await operators.limit(1).executeTakeFirst())
 }
