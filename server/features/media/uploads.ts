@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { checkFileSize, FileProblem, type Size } from '#contract/media'
 import type { Media, MediaKind, NewUpload } from '#contract/schemas/media'
 import { takeTurns } from '#contract/turns'
+import { holdAccount } from '#server/features/users/standing'
 import { instant } from '#server/platform/clock'
 import type { Db } from '#server/platform/database/database'
 import { found, Refusal, refuse } from '#server/platform/errors'
@@ -52,6 +53,7 @@ export async function openSlot(platform: Platform, ownerId: string, upload: NewU
   const id = randomUUID()
   const posterId = (kind === 'video' && upload.posterId) || null
   await platform.write(async (trx) => {
+    await holdAccount(trx, { id: ownerId })
     await spendRateLimit(platform, trx, 'uploads', ownerId)
     if (posterId) await claimPoster(trx, ownerId, posterId)
     const createdAt = instant(platform.clock)

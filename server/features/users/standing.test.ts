@@ -24,6 +24,7 @@ const writesOn = (post) => [
   ['POST', '/comments', { postId: post.id, body: '최저가 환전' }],
   ['POST', `/posts/${post.id}/like`, { on: true }],
   ['POST', `/posts/${post.id}/report`, { reason: 'spam' }],
+  ['POST', '/media', { kind: 'image', contentType: 'image/jpeg', size: 1000 }],
 ]
 
 async function outcomesAround(server, writes, interruption: () => Promise<unknown>) {

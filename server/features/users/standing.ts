@@ -2,9 +2,14 @@ import { sql, type Expression } from 'kysely'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params } from '#server/platform/database/prepared'
 import { Refusal } from '#server/platform/errors'
-import type { Member } from '#server/platform/viewer'
 
 // A request is let in before its body arrives, so its write looks at the account again.
+
+interface Writer {
+  id: string
+  /** As it was when the request began, and so already weighed by its route. */
+  isSuspended?: boolean
+}
 
 type Standing = 'good' | 'suspended' | 'deleted'
 
@@ -26,8 +31,7 @@ export function selectStanding(db: Db, userId: Expression<string>) {
     .forShare()
 }
 
-/** The route has already decided about a member who was suspended when the request began. */
-export function refuseLostStanding(member: Member, now: Standing | null): void {
+export function refuseLostStanding(member: Writer, now: Standing | null): void {
   if (now === 'deleted') throw new Refusal('sign_in_required')
   if (now === 'suspended' && !member.isSuspended) throw new Refusal('suspended')
 }
@@ -35,6 +39,6 @@ export function refuseLostStanding(member: Member, now: Standing | null): void {
 const standingOf = prepared((db, p: Params<{ id: string }>) => selectStanding(db, p.id))
 
 /** For a write that does not begin with `lockPost`, which does the same within its own query. */
-export async function holdAccount(trx: Db, member: Member): Promise<void> {
+export async function holdAccount(trx: Db, member: Writer): Promise<void> {
   refuseLostStanding(member, (await standingOf.one(trx, member)).standing)
 }
