@@ -36,6 +36,10 @@ export function emergencyPage(reader: Reader, headlines: ArticleHeadline[]): str
         >
         <h2>${words.dataOnlyTitle}</h2>
         <p>${words.dataOnlyHelp}</p>
+        <h2>${words.passportTitle}</h2>
+        <ol>
+          ${words.passportSteps.map((step) => html`<li>${step}</li>`)}
+        </ol>
         <a class="button quiet" href="${TRAVEL_SAFETY_URL}">${words.travelSafety}</a>
       </section>
       ${countries.map(([code, numbers]) => country(reader, code, numbers, guides))}
