@@ -51,7 +51,6 @@ export async function getOwnMedia(platform: Platform, ownerId: string, id: strin
 
 /** Makes these the post's media, in this order, and gives the id of the one that lists show. */
 export async function setPostMedia(
-  _platform: Platform,
   trx: Db,
   post: { seq: number; authorId: string },
   mediaIds: string[],

@@ -63,8 +63,7 @@ export function createPost(
         createdAt: now,
         updatedAt: now,
       })
-      if (mediaIds.length > 0)
-        await attachMedia(platform, trx, { seq, authorId: author.id }, mediaIds)
+      if (mediaIds.length > 0) await attachMedia(trx, { seq, authorId: author.id }, mediaIds)
       await syncSearchIndex(platform, trx, seq)
     })
   })
@@ -97,7 +96,7 @@ export function editPost(
       hashtags: hashtags && JSON.stringify(hashtags),
       updatedAt: editedAt(platform, post),
     })
-    if (mediaIds) await attachMedia(platform, trx, { seq: post.seq, authorId: author.id }, mediaIds)
+    if (mediaIds) await attachMedia(trx, { seq: post.seq, authorId: author.id }, mediaIds)
     await syncSearchIndex(platform, trx, post.seq)
   })
 }
@@ -134,12 +133,11 @@ export async function lockOwnPost(trx: Db, author: Member, id: string): Promise<
 }
 
 export async function attachMedia(
-  platform: Platform,
   trx: Db,
   post: { seq: number; authorId: string },
   mediaIds: string[],
 ) {
-  const coverMediaId = await setPostMedia(platform, trx, post, mediaIds)
+  const coverMediaId = await setPostMedia(trx, post, mediaIds)
   await updatePost(trx, post.seq, { coverMediaId })
 }
 

@@ -102,14 +102,8 @@ async function addPhotos(
   const photos = await Promise.all(
     scenes.map(async (scene) => storeImage(platform, post.authorId, await drawScene(scene))),
   )
-  await platform.write((trx) =>
-    attachMedia(
-      platform,
-      trx,
-      post,
-      photos.map(({ id }) => id),
-    ),
-  )
+  const mediaIds = photos.map(({ id }) => id)
+  await platform.write((trx) => attachMedia(trx, post, mediaIds))
 }
 
 function addDeals({ write, clock }: Platform) {
