@@ -23,8 +23,14 @@ test('Mina renames herself, and her old post shows it', async ({ page, server })
   await expect(field(page, 'Nickname')).toHaveAccessibleDescription('This nickname is taken.')
   await expectAccessible(page)
   await field(page, 'Nickname').fill('<b>바다좋아</b>')
-  await button(page, 'Back').click()
-  await button(page.getByRole('alertdialog', { name: 'Leave without saving' }), 'Cancel').click()
+  for (const leave of [() => button(page, 'Back').click(), () => page.goBack()]) {
+    await leave()
+    await expect(field(page, 'Nickname')).toHaveCount(0)
+    await expectOnMyAs(page, 'Mina')
+    await page.getByRole('link', { name: 'Edit profile' }).click()
+    await expect(button(page, 'Undo changes')).toBeVisible()
+    await expect(field(page, 'Nickname')).toHaveValue('<b>바다좋아</b>')
+  }
   await button(page, 'Save').click()
   await expectOnMyAs(page, '<b>바다좋아</b>')
 

@@ -43,6 +43,19 @@ test('a guest reads a post with its place, author, links, hashtags and notices',
   await expect(page).toHaveURL(/\/search\?q=%23%EB%A7%89%EC%B0%A8$/)
 })
 
+test('the browser’s Back takes an open menu away with its post', async ({ page, server }) => {
+  const mina = await server.member('Mina')
+  await mina.ask({ title: TITLE })
+  await signIn(page, mina, '/boards')
+  await row(page).click()
+  await button(page, 'Post options').click()
+  await expect(button(page, 'Delete')).toBeVisible()
+
+  await page.goBack()
+  await expect(button(page, 'Delete')).toHaveCount(0)
+  await expect(row(page)).toBeVisible()
+})
+
 test('a tapped row shows its post before the server has answered', async ({ page, server }) => {
   const mina = await server.member('Mina')
   const post = await mina.ask({ title: TITLE, body: LONG_BODY })

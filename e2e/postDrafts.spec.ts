@@ -1,4 +1,6 @@
+import { makePhoto } from '#server/testing/media/photos'
 import { goBack } from './support/boards'
+import { addPhotos, expectUploaded, publish } from './support/media'
 import { expect, expectAccessible, signIn, test } from './support/test'
 import {
   button,
@@ -112,6 +114,26 @@ for (const [choice, titles] of [
     expect(await savedTitles()).toEqual(titles)
   })
 }
+
+test('posting separately leaves the earlier post its photo, and keeps the one added since', async ({
+  page,
+  server,
+}) => {
+  const { mina } = await minaStartsAPost(page, server)
+  await addPhotos(page, await makePhoto({ width: 600 }))
+  await expectUploaded(page, 1)
+  await postWithoutAnAnswer(page)
+  await addPhotos(page, await makePhoto({ width: 700 }))
+  await expectUploaded(page, 2)
+  await button(page, 'Post').click()
+  await button(page, 'Post separately').click()
+
+  await expect(page.getByText('The earlier post keeps its photos')).toBeInViewport()
+  await expectUploaded(page, 1)
+  await publish(page, server)
+  const posts = await mina.all('/me/posts')
+  expect(posts.map(({ media }) => media.map(({ width }) => width))).toEqual([[700], [600]])
+})
 
 test('offline, a post says so and is not sent later', async ({ page, context, server }) => {
   const { savedTitles } = await minaStartsAPost(page, server)

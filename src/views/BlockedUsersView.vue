@@ -8,7 +8,7 @@ import EmptyState from '@/components/base/EmptyState.vue'
 import ListRow from '@/components/base/ListRow.vue'
 import PagedList from '@/components/base/PagedList.vue'
 import UserAvatar from '@/components/base/UserAvatar.vue'
-import { perform } from '@/components/moderation/perform'
+import { perform } from '@/components/base/perform'
 import { formatDate } from '@/utils/format/time'
 import { t } from '@/utils/i18n/messages/moderation'
 

@@ -20,7 +20,7 @@ const hasUnread = computed(() => unreadCount.value > 0 || list.items.some(({ rea
   <AppPage :title="t('title')" plain>
     <template #actions>
       <AppButton v-if="hasUnread" variant="text" small @click="markAllRead().catch(showError)">
-        <span class="action">{{ t('markAllRead') }}</span>
+        {{ t('markAllRead') }}
       </AppButton>
     </template>
     <PagedList :list>
@@ -33,10 +33,3 @@ const hasUnread = computed(() => unreadCount.value > 0 || list.items.some(({ rea
     </PagedList>
   </AppPage>
 </template>
-
-<style scoped lang="scss">
-// Like the title beside it, it stops growing before the bar runs out of room.
-.action {
-  font-size: min(1em, 16px);
-}
-</style>

@@ -6,8 +6,9 @@ import AppForm from '@/components/base/AppForm.vue'
 import AccountPage from '@/components/account/AccountPage.vue'
 import { nicknameRule } from '@/components/account/formRules'
 import NicknameField from '@/components/account/NicknameField.vue'
-import { useForm } from '@/components/base/useForm'
-import { confirmAction, showToast } from '@/components/base/feedback'
+import { showToast } from '@/components/base/feedback'
+import ResumedDraftNotice from '@/components/base/ResumedDraftNotice.vue'
+import { useDraftedForm } from '@/components/base/useDraftedForm'
 import { useGoBack } from '@/components/base/useGoBack'
 import AvatarPicker from '@/components/media/AvatarPicker.vue'
 import { formatDate } from '@/utils/format/time'
@@ -16,22 +17,18 @@ import { t } from '@/utils/i18n/messages/my'
 import { t as signInText } from '@/utils/i18n/messages/signIn'
 
 const goBack = useGoBack('my')
-const isRenamed = (nickname: string) => nickname !== currentUser.value?.nickname
 
-const form = useForm(
+const { form, isResumed, startOver, finish } = useDraftedForm(
+  'profile',
   { nickname: currentUser.value?.nickname ?? '' },
   { nickname: nicknameRule },
   async ({ nickname }) => {
-    if (isRenamed(nickname)) await changeProfile({ nickname })
+    if (nickname !== currentUser.value?.nickname) await changeProfile({ nickname })
     void showToast(t('saved'))
+    await finish()
     goBack()
   },
 )
-
-async function leave() {
-  const question = { title: t('discardQuestion'), confirmLabel: t('discard'), destructive: true }
-  if (!isRenamed(form.values.nickname) || (await confirmAction(question))) goBack()
-}
 
 const privateFacts = (user: User) => ({
   [t('signInMethod')]: user.email ?? signInText(`providers.${user.signInMethod}`),
@@ -41,9 +38,10 @@ const privateFacts = (user: User) => ({
 </script>
 
 <template>
-  <AccountPage :title="t('editProfile')" @back="leave">
+  <AccountPage :title="t('editProfile')">
     <template v-if="currentUser">
       <AvatarPicker />
+      <ResumedDraftNotice v-if="isResumed" editing @discard="startOver" />
       <AppForm :form :action="common('save')">
         <NicknameField v-model="form.values.nickname" :error="form.errorAt('nickname')" />
       </AppForm>

@@ -71,6 +71,7 @@ onIonViewDidEnter(() => {
 
 <style scoped lang="scss">
 .field {
+  margin-block: 6px;
   margin-inline-end: 8px;
 }
 

@@ -42,6 +42,9 @@ defineProps<{ title?: string; large?: boolean }>()
 }
 
 .end {
+  // Like the title, an action stops growing before the bar runs out of room.
+  --text-label: min(0.9375rem, 5vw);
+
   justify-content: flex-end;
 }
 

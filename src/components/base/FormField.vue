@@ -61,14 +61,6 @@ label {
     flex: 1;
     min-width: 0;
   }
-
-  > :deep(select) {
-    margin-inline-end: 10px;
-    padding: var(--input-padding);
-    outline: none;
-    background: inherit;
-    border-radius: inherit;
-  }
 }
 
 .box.invalid {
@@ -77,9 +69,5 @@ label {
   &:focus-within {
     box-shadow: 0 0 0 1px var(--color-danger);
   }
-}
-
-.error {
-  color: var(--color-danger);
 }
 </style>

@@ -48,8 +48,10 @@ defineProps<{
 <style scoped lang="scss">
 .list-row {
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 0 12px;
   align-items: center;
+  justify-content: flex-end;
   width: 100%;
   min-height: 54px;
   padding: 5px var(--gutter);
@@ -57,10 +59,10 @@ defineProps<{
   text-align: start;
 }
 
-// With large text the value moves under the label.
+// With large text the value, or a button at the end, moves under the label.
 .words {
   display: flex;
-  flex: 1;
+  flex: 1 1 min(6rem, 55vw);
   flex-wrap: wrap;
   gap: 0 12px;
   align-items: center;

@@ -19,6 +19,7 @@ defineProps<{ title: string }>()
 }
 
 h2 {
+  padding-block: 8px;
   font-size: var(--text-title);
 }
 </style>

@@ -33,6 +33,14 @@ export async function showError(error: unknown): Promise<void> {
   if (!hasCode(error, 'account_changed', 'sign_in_required')) await showToast(errorMessage(error))
 }
 
+/** A browser's Back would leave it open over another screen, where it no longer makes sense. */
+async function presentUntilBack(overlay: HTMLIonAlertElement | HTMLIonActionSheetElement) {
+  const dismiss = () => void overlay.dismiss()
+  addEventListener('popstate', dismiss)
+  void overlay.onDidDismiss().then(() => removeEventListener('popstate', dismiss))
+  await overlay.present()
+}
+
 interface Question {
   title: string
   message?: string
@@ -53,7 +61,7 @@ export async function confirmAction(question: Question): Promise<boolean> {
     ],
   })
   const answer = alert.onDidDismiss()
-  await alert.present()
+  await presentUntilBack(alert)
   return (await answer).role === role
 }
 
@@ -75,7 +83,7 @@ export async function showActions(actions: Action[], title?: string): Promise<vo
     ],
   })
   const choice = sheet.onDidDismiss<{ index: number }>()
-  await sheet.present()
+  await presentUntilBack(sheet)
   const { data } = await choice
   if (data) await actions[data.index]?.run()
 }

@@ -23,7 +23,8 @@ defineProps<{ benefit: Benefit }>()
 <style scoped lang="scss">
 .benefit-heading {
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 8px 12px;
   align-items: center;
 }
 
@@ -38,7 +39,7 @@ ion-icon {
 }
 
 .names {
-  flex: 1;
+  flex: 1 1 6rem;
   min-width: 0;
 }
 

@@ -59,7 +59,7 @@ defineExpose({ replyTo })
       />
     </div>
     <div v-if="error || length >= COUNTER_FROM" class="notes detail">
-      <p v-if="error" :id="errorId" class="error" role="alert">{{ error }}</p>
+      <p v-if="error" :id="errorId" class="detail error" role="alert">{{ error }}</p>
       <span v-if="length >= COUNTER_FROM" class="counter">
         {{ length.toLocaleString() }}/{{ max.toLocaleString() }}
       </span>
@@ -107,10 +107,6 @@ defineExpose({ replyTo })
 
 .notes {
   padding-bottom: 6px;
-}
-
-.error {
-  color: var(--color-danger);
 }
 
 .counter {

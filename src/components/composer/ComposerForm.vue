@@ -1,7 +1,10 @@
 <script setup lang="ts">
+import { imagesOutline } from 'ionicons/icons'
 import { computed, nextTick, ref, useTemplateRef } from 'vue'
 import { TEXT_LIMITS } from '#contract/limits'
 import { t } from '@/utils/i18n/messages/composer'
+import AppNotice from '../base/AppNotice.vue'
+import ResumedDraftNotice from '../base/ResumedDraftNotice.vue'
 import TextField from '../base/TextField.vue'
 import MediaPicker from '../media/MediaPicker.vue'
 import SimilarQuestions from '../search/SimilarQuestions.vue'
@@ -9,7 +12,6 @@ import AlreadyPostedNotice from './AlreadyPostedNotice.vue'
 import BoardField from './BoardField.vue'
 import HashtagField from './HashtagField.vue'
 import type { BoardChoice } from './postDraft'
-import ResumedDraftNotice from './ResumedDraftNotice.vue'
 import { useComposer, type ComposerSubject } from './useComposer'
 
 const { subject, onSaved } = defineProps<{
@@ -24,9 +26,10 @@ const {
   isResumed,
   isSending,
   earlierVersionId,
+  hasLeftMediaBehind,
   errorAt,
   send,
-  renewKey,
+  separateFrom,
   discard,
 } = useComposer(subject)
 
@@ -50,9 +53,8 @@ async function submit(overPostId?: string) {
   trouble?.scrollIntoView({ block: 'center' })
 }
 
-function postSeparately() {
-  renewKey()
-  return submit()
+async function postSeparately(earlierId: string) {
+  if (!awaitsUploads.value && (await separateFrom(earlierId))) await submit()
 }
 
 defineExpose({ submit, isSending, awaitsUploads, board: computed(() => draft.value.board) })
@@ -64,8 +66,11 @@ defineExpose({ submit, isSending, awaitsUploads, board: computed(() => draft.val
       v-if="earlierVersionId"
       :post-id="earlierVersionId"
       @update="submit(earlierVersionId)"
-      @post-separately="postSeparately"
+      @post-separately="postSeparately(earlierVersionId)"
     />
+    <AppNotice v-else-if="hasLeftMediaBehind" role="alert" tone="warning" :icon="imagesOutline">
+      {{ t('mediaLeftBehind') }}
+    </AppNotice>
     <ResumedDraftNotice v-else-if="isResumed" :editing="!!subject.editing" @discard="discard" />
     <BoardField
       v-model:board="draft.board"
@@ -129,7 +134,6 @@ defineExpose({ submit, isSending, awaitsUploads, board: computed(() => draft.val
 
 .error {
   margin-top: 6px;
-  color: var(--color-danger);
 }
 
 .draft-note {

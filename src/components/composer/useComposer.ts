@@ -4,6 +4,7 @@ import { useDraft } from '@/api/drafts'
 import { ApiError, hasCode } from '@/api/errors'
 import { newIdempotencyKey } from '@/api/idempotency'
 import { invalidatePostLists } from '@/api/postCache'
+import { fetchPostedMedia } from '@/api/postedMedia'
 import { createPost, editPost } from '@/api/postWrites'
 import { showError } from '../base/feedback'
 import { blankDraft, contentOf, draftOf, toNewPost, type BoardChoice } from './postDraft'
@@ -31,6 +32,7 @@ export function useComposer(subject: ComposerSubject) {
   const isSending = ref(false)
   /** The post that an attempt made although its answer never came, before the text was changed. */
   const earlierVersionId = ref<string>()
+  const hasLeftMediaBehind = ref(false)
 
   function renewKey() {
     draft.value.idempotencyKey = newIdempotencyKey()
@@ -67,9 +69,28 @@ export function useComposer(subject: ComposerSubject) {
     }
   }
 
+  /** Makes the draft a new post. False when the writer has something to look at before sending it. */
+  async function separateFrom(postId: string): Promise<boolean> {
+    isSending.value = true
+    try {
+      const { media } = draft.value
+      const taken = media.length ? await fetchPostedMedia(postId) : []
+      draft.value.media = media.filter(({ id }) => !taken.some((item) => item.id === id))
+      hasLeftMediaBehind.value = draft.value.media.length < media.length
+      renewKey()
+      return !hasLeftMediaBehind.value
+    } catch (error) {
+      void showError(error)
+      return false
+    } finally {
+      isSending.value = false
+    }
+  }
+
   function discard() {
     startOver()
     errors.reset()
+    hasLeftMediaBehind.value = false
     earlierVersionId.value = undefined
   }
 
@@ -80,9 +101,10 @@ export function useComposer(subject: ComposerSubject) {
     isResumed,
     isSending,
     earlierVersionId,
+    hasLeftMediaBehind,
     errorAt,
     send,
-    renewKey,
+    separateFrom,
     discard,
   }
 }

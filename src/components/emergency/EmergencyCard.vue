@@ -38,13 +38,12 @@ const config = useConfig()
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: flex-end;
   background: var(--color-danger-soft);
 }
 
 .help {
   display: flex;
-  flex: 1 1 10rem;
+  flex: 999 1 10rem;
   gap: 10px;
   align-items: center;
   padding: 12px 0 12px 12px;
@@ -71,7 +70,9 @@ strong {
   }
 }
 
+// It fills the width once it no longer fits beside the words.
 .dial {
-  margin: 8px 12px 8px 8px;
+  flex: 1 0 auto;
+  margin: 12px;
 }
 </style>

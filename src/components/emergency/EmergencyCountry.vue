@@ -20,8 +20,8 @@ const isPicking = ref(false)
       <div class="chosen">
         <CountryFlag :code="countryCode" :size="24" />
         <h2>{{ t('localNumbers', { country: countryName(countryCode) }) }}</h2>
-        <AppButton variant="text" small @click="isPicking = true">
-          {{ t('changeCountry') }}
+        <AppButton variant="text" small :aria-label="t('changeCountry')" @click="isPicking = true">
+          {{ t('change') }}
         </AppButton>
       </div>
       <LocalNumbers :country-code />
@@ -37,7 +37,7 @@ const isPicking = ref(false)
     </template>
     <PlacePickerModal
       v-model:open="isPicking"
-      :selected="countryCode ? { countryCode, city: null } : null"
+      :selected="{ countryCode, city: null }"
       @select="countryCode = $event.countryCode"
     />
   </section>
@@ -49,7 +49,7 @@ const isPicking = ref(false)
   flex-wrap: wrap;
   gap: 0 8px;
   align-items: center;
-  margin-bottom: 4px;
+  margin: 0 -12px 4px 0;
 }
 
 h2 {

@@ -11,7 +11,7 @@ import { t } from '@/utils/i18n/messages/moderation'
 import { routeTo } from '@/utils/routes'
 import { confirmAction, showActions, type Action } from '../base/feedback'
 import { useRequireMember } from '../base/useRequireMember'
-import { perform } from './perform'
+import { perform } from '../base/perform'
 import { confirmAndRemove, restore } from './verdicts'
 
 /**

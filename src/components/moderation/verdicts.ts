@@ -2,7 +2,7 @@ import { sendVerdict, type ModerationTarget } from '@/api/moderation'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/moderation'
 import { confirmAction } from '../base/feedback'
-import { perform } from './perform'
+import { perform } from '../base/perform'
 
 export function restore(target: ModerationTarget): Promise<boolean> {
   return perform(() => sendVerdict(target, 'visible'), t('restored'))

@@ -4,7 +4,7 @@ import { reinstateAccount } from '@/api/operator'
 import { t } from '@/utils/i18n/messages/review'
 import AppButton from '../base/AppButton.vue'
 import CheckField from '../base/CheckField.vue'
-import { perform } from '../moderation/perform'
+import { perform } from '../base/perform'
 import AccountSummary from './AccountSummary.vue'
 
 const { member } = defineProps<{ member: ActiveAccount }>()

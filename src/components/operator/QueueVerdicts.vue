@@ -6,7 +6,7 @@ import { common } from '@/utils/i18n/messages/common'
 import { t as moderation } from '@/utils/i18n/messages/moderation'
 import { t } from '@/utils/i18n/messages/review'
 import AppButton from '../base/AppButton.vue'
-import { perform } from '../moderation/perform'
+import { perform } from '../base/perform'
 import { confirmAndRemove, restore } from '../moderation/verdicts'
 
 const { item } = defineProps<{ item: QueueItem }>()

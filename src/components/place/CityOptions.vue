@@ -11,7 +11,7 @@ import AppChip from '../base/AppChip.vue'
 
 const { countryCode, matches = undefined } = defineProps<{
   countryCode: string
-  selected: Place | null
+  selected: Place
   /** Shown instead of all the country's cities. */
   matches?: CityName[]
 }>()
@@ -36,13 +36,13 @@ watch(
     role="group"
     :aria-label="t('citiesOf', { country: countryName(countryCode) })"
   >
-    <AppChip v-if="!matches" :selected="!selected?.city" @click="$emit('choose', null)">
+    <AppChip v-if="!matches" :selected="!selected.city" @click="$emit('choose', null)">
       {{ t('allOf', { country: countryName(countryCode) }) }}
     </AppChip>
     <AppChip
       v-for="city in matches ?? cities"
       :key="city.id"
-      :selected="city.id === selected?.city?.id"
+      :selected="city.id === selected.city?.id"
       @click="$emit('choose', city)"
     >
       {{ placeName(city) }}

@@ -12,7 +12,7 @@ import { usePlaceSections } from './usePlaceSections'
 
 const props = defineProps<{
   query: string
-  selected: Place | null
+  selected: Place
   allCountries?: boolean
   cities?: boolean
 }>()
@@ -23,10 +23,10 @@ const emit = defineEmits<{ select: [place: Place]; done: [] }>()
 const { sections, isSearching, hasNoMatch, allCities } = usePlaceSections(
   toRef(props, 'query'),
   props.cities,
-  props.selected?.countryCode ?? null,
+  props.selected.countryCode,
 )
 
-const isSelected = (code: string | null) => props.selected?.countryCode === code
+const isSelected = (code: string | null) => props.selected.countryCode === code
 
 function choose(countryCode: string | null, city: CityName | null = null) {
   emit('select', { countryCode, city })

@@ -6,7 +6,7 @@ import AppModal from '../base/AppModal.vue'
 import PlaceList from './PlaceList.vue'
 import PlaceSearchField from './PlaceSearchField.vue'
 
-defineProps<{ selected: Place | null; allCountries?: boolean; cities?: boolean }>()
+defineProps<{ selected: Place; cities?: boolean }>()
 defineEmits<{ select: [place: Place] }>()
 const isOpen = defineModel<boolean>('open', { required: true })
 
@@ -17,13 +17,6 @@ watch(isOpen, (open) => open && (query.value = ''))
 <template>
   <AppModal v-model:open="isOpen" :title="t('title')">
     <template #toolbar><PlaceSearchField v-model="query" :cities /></template>
-    <PlaceList
-      :query
-      :selected
-      :all-countries
-      :cities
-      @select="$emit('select', $event)"
-      @done="isOpen = false"
-    />
+    <PlaceList :query :selected :cities @select="$emit('select', $event)" @done="isOpen = false" />
   </AppModal>
 </template>

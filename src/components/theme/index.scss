@@ -60,6 +60,10 @@ body {
   outline-offset: -2px;
 }
 
+:where(input) {
+  text-overflow: ellipsis;
+}
+
 ::placeholder {
   color: var(--color-muted);
   opacity: 1;
@@ -80,6 +84,10 @@ body {
 .detail {
   color: var(--color-muted);
   font-size: var(--text-detail);
+}
+
+.detail.error {
+  color: var(--color-danger);
 }
 
 .pressable:active:not(:disabled) {

@@ -7,7 +7,7 @@ import EmptyState from '@/components/base/EmptyState.vue'
 import IconButton from '@/components/base/IconButton.vue'
 import ListRow from '@/components/base/ListRow.vue'
 import PagedList from '@/components/base/PagedList.vue'
-import { perform } from '@/components/moderation/perform'
+import { perform } from '@/components/base/perform'
 import BannedWordForm from '@/components/operator/BannedWordForm.vue'
 import { t } from '@/utils/i18n/messages/operator'
 

@@ -1,9 +1,9 @@
 <script setup lang="ts">
 import { useOriginalBenefit } from '@/api/guideEditing'
-import BenefitForm from '@/components/benefit/BenefitForm.vue'
+import BenefitForm from '@/components/operator/editor/BenefitForm.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import QueryState from '@/components/base/QueryState.vue'
-import { NEW_ITEM } from '@/components/editor/editorRules'
+import { NEW_ITEM } from '@/components/operator/editor/editorRules'
 import { t } from '@/utils/i18n/messages/guideEditing'
 
 const { id } = defineProps<{ id: string }>()

@@ -8,7 +8,7 @@ import AppPage from '@/components/base/AppPage.vue'
 import EmptyState from '@/components/base/EmptyState.vue'
 import PagedList from '@/components/base/PagedList.vue'
 import BenefitCard from '@/components/benefit/BenefitCard.vue'
-import { NEW_ITEM } from '@/components/editor/editorRules'
+import { NEW_ITEM } from '@/components/operator/editor/editorRules'
 import { t } from '@/utils/i18n/messages/guideEditing'
 import { routeTo } from '@/utils/routes'
 

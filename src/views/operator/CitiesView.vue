@@ -2,7 +2,7 @@
 import { add, locationOutline } from 'ionicons/icons'
 import { reactive, ref, shallowRef } from 'vue'
 import type { City } from '#contract/schemas/places'
-import { countryName, useCities } from '@/api/places'
+import { useCities } from '@/api/places'
 import { currentScope } from '@/api/scope'
 import AppButton from '@/components/base/AppButton.vue'
 import AppModal from '@/components/base/AppModal.vue'
@@ -12,8 +12,7 @@ import ListRow from '@/components/base/ListRow.vue'
 import ListSection from '@/components/base/ListSection.vue'
 import QueryState from '@/components/base/QueryState.vue'
 import CityForm from '@/components/operator/CityForm.vue'
-import CountryFlag from '@/components/place/CountryFlag.vue'
-import PlacePickerModal from '@/components/place/PlacePickerModal.vue'
+import CountryField from '@/components/operator/editor/CountryField.vue'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/operator'
 
@@ -21,7 +20,6 @@ const MOST_VISITED = 'JP'
 
 const countryCode = ref(currentScope.value.countryCode ?? MOST_VISITED)
 const cities = useCities(countryCode)
-const isChoosingCountry = ref(false)
 
 const isEditing = ref(false)
 /** Null is a new city, and undefined none: the draft then belongs to no city. */
@@ -45,16 +43,7 @@ function finish() {
 <template>
   <AppPage :title="t('cities.title')" back-to="operator" padded>
     <div class="stack">
-      <ListSection>
-        <ListRow
-          :label="t('cities.country')"
-          :value="countryName(countryCode)"
-          @click="isChoosingCountry = true"
-        >
-          <template #start><CountryFlag :code="countryCode" /></template>
-        </ListRow>
-      </ListSection>
-      <AppButton :icon="add" block @click="edit(null)">{{ t('cities.add') }}</AppButton>
+      <CountryField v-model="countryCode" />
       <QueryState v-slot="{ data }" :query="cities">
         <ListSection v-if="data.length">
           <ListRow
@@ -74,11 +63,6 @@ function finish() {
         />
       </QueryState>
     </div>
-    <PlacePickerModal
-      v-model:open="isChoosingCountry"
-      :selected="{ countryCode, city: null }"
-      @select="countryCode = $event.countryCode ?? countryCode"
-    />
     <AppModal v-model:open="isEditing" :title="t(edited ? 'cities.rename' : 'cities.add')">
       <CityForm
         :key="edited?.id"
@@ -88,5 +72,8 @@ function finish() {
         @saved="finish"
       />
     </AppModal>
+    <template #footer>
+      <AppButton block :icon="add" @click="edit(null)">{{ t('cities.add') }}</AppButton>
+    </template>
   </AppPage>
 </template>

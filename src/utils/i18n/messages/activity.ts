@@ -4,13 +4,13 @@ export const t = defineMessages({
   ko: {
     browse: '게시판 둘러보기',
     posts: {
-      title: '내가 쓴 글',
+      title: '내 글',
       empty: '아직 쓴 글이 없어요',
       hint: '여행에서 궁금한 것을 물어보세요.',
       ask: '질문하기',
     },
     comments: {
-      title: '내가 쓴 댓글',
+      title: '내 댓글',
       empty: '아직 쓴 댓글이 없어요',
       hint: '다녀온 곳의 질문에 답해 보세요.',
     },

@@ -5,6 +5,7 @@ export const t = defineMessages({
     worksOffline: '오프라인에서도 볼 수 있어요',
     whereAreYou: '지금 어느 나라에 계세요?',
     otherCountry: '다른 나라',
+    change: '바꾸기',
     changeCountry: '나라 바꾸기',
     localNumbers: '{country} 현지 번호',
     noNumbers:
@@ -14,8 +15,9 @@ export const t = defineMessages({
     worksOffline: 'This page works offline',
     whereAreYou: 'Which country are you in?',
     otherCountry: 'Another country',
+    change: 'Change',
     changeCountry: 'Change country',
-    localNumbers: 'Numbers in {country}',
+    localNumbers: '{country}: local numbers',
     noNumbers:
       'We have no local numbers for this country. Ask someone nearby, or call the consular centre below.',
   },

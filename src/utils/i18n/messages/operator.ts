@@ -14,7 +14,7 @@ export const t = defineMessages({
     members: '회원 관리',
     membersHint: '닉네임 검색, 정지와 해제',
     content: '콘텐츠',
-    articles: '여행 정보 글',
+    articles: '여행 정보',
     benefits: '혜택',
     words: {
       title: '금칙어',
@@ -28,7 +28,6 @@ export const t = defineMessages({
     },
     cities: {
       title: '도시',
-      country: '나라',
       add: '도시 추가',
       rename: '도시 이름 바꾸기',
       nameKo: '한국어 이름',
@@ -65,7 +64,6 @@ export const t = defineMessages({
     },
     cities: {
       title: 'Cities',
-      country: 'Country',
       add: 'Add a city',
       rename: 'Rename city',
       nameKo: 'Korean name',

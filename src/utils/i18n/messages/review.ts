@@ -30,7 +30,7 @@ export const t = defineMessages({
     suspendChosen: '선택한 {count}명 정지하기',
     reinstate: '정지 해제',
     reinstateNamed: '{name} 정지 해제',
-    reinstated: '{name} 님의 정지를 해제했어요.',
+    reinstated: '{name}님의 정지를 해제했어요.',
     suspension: {
       title: '계정 정지',
       effect:

@@ -1,10 +1,9 @@
 <script setup lang="ts">
 import { trashOutline } from 'ionicons/icons'
 import { common } from '@/utils/i18n/messages/common'
-import { t } from '@/utils/i18n/messages/guideEditing'
-import AppForm from '../base/AppForm.vue'
-import AppButton from '../base/AppButton.vue'
-import AppNotice from '../base/AppNotice.vue'
+import AppForm from '../../base/AppForm.vue'
+import AppButton from '../../base/AppButton.vue'
+import ResumedDraftNotice from '../../base/ResumedDraftNotice.vue'
 import type { Editor } from './useEditor'
 
 defineProps<{ editor: Editor }>()
@@ -12,12 +11,11 @@ defineProps<{ editor: Editor }>()
 
 <template>
   <div class="stack">
-    <AppNotice v-if="editor.isResumed" tone="accent">
-      <div class="resumed">
-        {{ t('resumed') }}
-        <AppButton variant="text" small @click="editor.startOver">{{ t('startOver') }}</AppButton>
-      </div>
-    </AppNotice>
+    <ResumedDraftNotice
+      v-if="editor.isResumed"
+      :editing="!!editor.remove"
+      @discard="editor.startOver"
+    />
     <AppForm :form="editor.form" :action="common('save')"><slot /></AppForm>
     <AppButton
       v-if="editor.remove"
@@ -32,14 +30,6 @@ defineProps<{ editor: Editor }>()
 </template>
 
 <style scoped lang="scss">
-.resumed {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  margin-block: -8px;
-}
-
 button.remove {
   color: var(--color-danger);
 }

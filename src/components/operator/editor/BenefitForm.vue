@@ -6,14 +6,14 @@ import type { Benefit, NewBenefit } from '#contract/schemas/benefits'
 import type { Problem } from '#contract/text'
 import { deleteBenefit, saveBenefit } from '@/api/guideEditing'
 import { t } from '@/utils/i18n/messages/guideEditing'
-import CheckField from '../base/CheckField.vue'
-import FormField from '../base/FormField.vue'
-import TextField from '../base/TextField.vue'
-import CountryField from '../editor/CountryField.vue'
-import EditorForm from '../editor/EditorForm.vue'
-import { countryRule, textRule } from '../editor/editorRules'
-import { useEditor } from '../editor/useEditor'
-import { benefitWords } from './benefitWords'
+import CheckField from '../../base/CheckField.vue'
+import SelectField from '../../base/SelectField.vue'
+import TextField from '../../base/TextField.vue'
+import CountryField from './CountryField.vue'
+import EditorForm from './EditorForm.vue'
+import { countryRule, textRule } from './editorRules'
+import { useEditor } from './useEditor'
+import { benefitWords } from '../../benefit/benefitWords'
 
 const { benefit } = defineProps<{ benefit: Benefit | null }>()
 
@@ -51,13 +51,12 @@ const field = (name: 'partnerName' | 'description' | 'url' | 'validFrom' | 'vali
 <template>
   <EditorForm :editor>
     <CountryField v-model="values.countryCode" :error="errorAt('countryCode')" />
-    <FormField v-slot="{ control }" :label="t('category')">
-      <select v-model="values.category" v-bind="control">
-        <option v-for="category in BENEFIT_CATEGORIES" :key="category" :value="category">
-          {{ benefitWords.categories[category] }}
-        </option>
-      </select>
-    </FormField>
+    <SelectField
+      v-model="values.category"
+      :label="t('category')"
+      :options="BENEFIT_CATEGORIES"
+      :name-of="(category) => benefitWords.categories[category]"
+    />
     <TextField
       v-model="values.partnerName"
       v-bind="field('partnerName')"

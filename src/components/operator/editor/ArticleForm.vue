@@ -5,13 +5,13 @@ import { TEXT_LIMITS } from '#contract/limits'
 import type { Post } from '#contract/schemas/posts'
 import { deleteArticle, saveArticle } from '@/api/guideEditing'
 import { t } from '@/utils/i18n/messages/guideEditing'
-import CheckField from '../base/CheckField.vue'
-import FormField from '../base/FormField.vue'
-import TextField from '../base/TextField.vue'
-import CountryField from '../editor/CountryField.vue'
-import EditorForm from '../editor/EditorForm.vue'
-import { countryRule, textRule } from '../editor/editorRules'
-import { useEditor } from '../editor/useEditor'
+import CheckField from '../../base/CheckField.vue'
+import SelectField from '../../base/SelectField.vue'
+import TextField from '../../base/TextField.vue'
+import CountryField from './CountryField.vue'
+import EditorForm from './EditorForm.vue'
+import { countryRule, textRule } from './editorRules'
+import { useEditor } from './useEditor'
 import ArticlePreview from './ArticlePreview.vue'
 
 const { post } = defineProps<{ post: Post | null }>()
@@ -53,13 +53,13 @@ const bodyField = { max: TEXT_LIMITS.articleBody.max, multiline: true, class: 'l
 <template>
   <EditorForm :editor>
     <CountryField v-model="values.countryCode" :error="errorAt('countryCode')" />
-    <FormField v-slot="{ control }" :label="t('topic')" :hint="t('topicHint')">
-      <select v-model="values.topic" v-bind="control">
-        <option v-for="topic in ARTICLE_TOPICS" :key="topic" :value="topic">
-          {{ t(`topics.${topic}`) }}
-        </option>
-      </select>
-    </FormField>
+    <SelectField
+      v-model="values.topic"
+      :label="t('topic')"
+      :hint="t('topicHint')"
+      :options="ARTICLE_TOPICS"
+      :name-of="(topic) => t(`topics.${topic}`)"
+    />
     <TextField v-model="values.title" v-bind="{ ...field('title'), ...titleField }" />
     <TextField
       v-model="values.body"

@@ -4,11 +4,11 @@ import { computed, ref } from 'vue'
 import { postText } from '#contract/articles'
 import { language } from '@/utils/i18n'
 import { t } from '@/utils/i18n/messages/guideEditing'
-import AppButton from '../base/AppButton.vue'
-import AppModal from '../base/AppModal.vue'
-import SegmentedControl from '../base/SegmentedControl.vue'
-import PostDisclaimer from '../post/PostDisclaimer.vue'
-import ArticleText from './ArticleText.vue'
+import AppButton from '../../base/AppButton.vue'
+import AppModal from '../../base/AppModal.vue'
+import SegmentedControl from '../../base/SegmentedControl.vue'
+import PostDisclaimer from '../../post/PostDisclaimer.vue'
+import ArticleText from '../../article/ArticleText.vue'
 
 const LANGUAGE_OPTIONS = [
   { value: 'ko', label: '한국어' },

@@ -1,14 +1,13 @@
-import { reactive, watch } from 'vue'
-import { useDraft } from '@/api/drafts'
+import { reactive } from 'vue'
 import type { SaveTarget } from '@/api/guideEditing'
-import { newIdempotencyKey } from '@/api/idempotency'
 import { common } from '@/utils/i18n/messages/common'
 import { t } from '@/utils/i18n/messages/guideEditing'
 import type { RouteName } from '@/utils/routes'
-import { useForm, type Rules, type Submission } from '../base/useForm'
-import { confirmAction, showToast } from '../base/feedback'
-import { useGoBack } from '../base/useGoBack'
-import { perform } from '../moderation/perform'
+import { useDraftedForm } from '../../base/useDraftedForm'
+import type { Rules, Submission } from '../../base/useForm'
+import { confirmAction, showToast } from '../../base/feedback'
+import { useGoBack } from '../../base/useGoBack'
+import { perform } from '../../base/perform'
 
 interface EditorOptions<Values> {
   /** The list that the editor returns to. It also names the draft. */
@@ -33,21 +32,16 @@ export function useEditor<Values extends object>(options: EditorOptions<Values>)
   const { list, id, original, rules } = options
   const goBack = useGoBack(list)
 
-  const { draft, isResumed, startOver, finish } = useDraft(`${list}.${id ?? 'new'}`, {
-    start: () => ({ values: { ...original }, key: newIdempotencyKey() }),
-    isUntouched: ({ values }) => JSON.stringify(values) === JSON.stringify(original),
-  })
-
-  const form = useForm({ ...original }, rules, async (values) => {
-    await options.save({ id, key: draft.value.key }, values)
-    void showToast(t('saved'))
-    await leave()
-  })
-
-  // A resumed or discarded draft fills the form, and from then on follows it.
-  watch(draft, (next) => (next.values = Object.assign(form.values, next.values)), {
-    immediate: true,
-  })
+  const { form, isResumed, startOver, finish } = useDraftedForm(
+    `${list}.${id ?? 'new'}`,
+    original,
+    rules,
+    async (values, key) => {
+      await options.save({ id, key }, values)
+      void showToast(t('saved'))
+      await leave()
+    },
+  )
 
   async function leave() {
     await finish()

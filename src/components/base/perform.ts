@@ -1,4 +1,4 @@
-import { showError, showToast } from '../base/feedback'
+import { showError, showToast } from './feedback'
 
 /** Makes a write, says how it went, and gives whether it worked. */
 export async function perform(write: () => Promise<unknown>, done: string): Promise<boolean> {

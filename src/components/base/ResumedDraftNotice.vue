@@ -1,7 +1,7 @@
 <script setup lang="ts">
-import { t } from '@/utils/i18n/messages/composer'
-import AppButton from '../base/AppButton.vue'
-import { confirmAction } from '../base/feedback'
+import { t } from '@/utils/i18n/messages/drafts'
+import AppButton from './AppButton.vue'
+import { confirmAction } from './feedback'
 
 defineProps<{ editing?: boolean }>()
 const emit = defineEmits<{ discard: [] }>()
