@@ -33,8 +33,10 @@ test('Home pins every country’s articles under All, and Japan’s three under 
 
 test('Home loads no article’s body, nor the code that renders one', async ({ page }) => {
   const downloads = []
-  page.on('response', (response) => downloads.push(response.text()))
+  const record = (response) => downloads.push(response.text())
+  page.on('response', record)
   await page.goto('/home', { waitUntil: 'networkidle' })
+  page.off('response', record)
 
   const loaded = (await Promise.all(downloads)).join()
   const carried = [japanMoney.titleEn, 'Do this first', 'markedjs', 'ALLOWED_TAGS']

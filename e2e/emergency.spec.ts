@@ -32,6 +32,7 @@ test.describe('with another consular number in the config', () => {
     await pickCountry(page, 'Peru')
     await expect(page.getByText('We have no local numbers for this country.')).toBeVisible()
     await expect(link(page, /police/i)).toHaveCount(0)
+    await expect(heading(page, 'Lost your passport?')).toBeVisible()
 
     await button(page, 'Back').click()
     await expect(link(page, japanMoney.titleEn)).toBeVisible()

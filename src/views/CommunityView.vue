@@ -36,7 +36,7 @@ const requireMember = useRequireMember()
       :title="t('signInToInquire')"
       :hint="t('inquiriesArePrivate')"
     >
-      <AppButton @click="requireMember()">{{ common('signIn') }}</AppButton>
+      <AppButton small @click="requireMember()">{{ common('signIn') }}</AppButton>
     </EmptyState>
     <template v-else>
       <AppNotice v-if="board === 'inquiry'" class="privacy" :icon="lockClosedOutline">

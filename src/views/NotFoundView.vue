@@ -11,7 +11,7 @@ import { routeTo } from '@/utils/routes'
 <template>
   <AppPage :title="common('appName')" plain>
     <EmptyState :icon="compassOutline" :title="t('notFound')" :hint="t('notFoundHint')">
-      <AppButton :to="routeTo('home')">{{ t('goHome') }}</AppButton>
+      <AppButton variant="outline" small :to="routeTo('home')">{{ t('goHome') }}</AppButton>
     </EmptyState>
   </AppPage>
 </template>

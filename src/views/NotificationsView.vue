@@ -27,7 +27,7 @@ const hasUnread = computed(() => unreadCount.value > 0 || list.items.some(({ rea
       <template #default="{ item }"><NotificationRow :notification="item" /></template>
       <template #empty>
         <EmptyState :icon="notificationsOutline" :title="t('empty')" :hint="t('emptyHint')">
-          <AppButton variant="secondary" :to="routeTo('compose')">{{ t('ask') }}</AppButton>
+          <AppButton small :to="routeTo('compose')">{{ t('ask') }}</AppButton>
         </EmptyState>
       </template>
     </PagedList>

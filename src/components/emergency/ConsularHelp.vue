@@ -23,6 +23,12 @@ const words = computed(() => EMERGENCY_TEXTS[language.value])
     <h2>{{ words.dataOnlyTitle }}</h2>
     <p>{{ words.dataOnlyHelp }}</p>
   </section>
+  <section class="card stack">
+    <h2>{{ words.passportTitle }}</h2>
+    <ol class="stack">
+      <li v-for="step in words.passportSteps" :key="step">{{ step }}</li>
+    </ol>
+  </section>
 </template>
 
 <style scoped lang="scss">
@@ -32,9 +38,14 @@ section {
   padding: var(--gutter);
 }
 
-p {
+p,
+ol {
   color: var(--color-muted);
   font-size: var(--text-secondary);
+}
+
+ol {
+  padding-inline-start: 1.4em;
 }
 
 .button {

@@ -19,14 +19,14 @@ const title = computed(() => {
 <template>
   <EmptyState :icon="searchOutline" :title="t('nothing', { query })" :hint="t('nothingHint')">
     <div class="stack actions">
-      <AppButton
+      <AppButton small
         :icon="createOutline"
         :to="routeTo('compose', {}, { title })"
         @click="$emit('ask')"
       >
         {{ t('ask') }}
       </AppButton>
-      <AppButton v-if="canWiden" variant="text" @click="$emit('widen')">{{ t('widen') }}</AppButton>
+      <AppButton small v-if="canWiden" variant="text" @click="$emit('widen')">{{ t('widen') }}</AppButton>
     </div>
   </EmptyState>
 </template>

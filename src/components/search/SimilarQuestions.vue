@@ -16,12 +16,9 @@ const PAUSE_MS = 400
 const {
   title,
   countryCode = null,
-  exceptId = undefined,
 } = defineProps<{
   title: string
   countryCode?: string | null
-  /** The post that is being edited. */
-  exceptId?: string
 }>()
 
 const headingId = useId()
@@ -34,7 +31,6 @@ const settledTitle = refDebounced(
 const questions = useSimilarQuestions(() => ({
   title: isDismissed.value ? '' : settledTitle.value,
   country: countryCode ?? undefined,
-  except: exceptId,
 }))
 </script>
 

@@ -4,7 +4,7 @@ export default {
   invalid_input: '입력한 값을 다시 확인해 주세요.',
   invalid_cursor: '목록이 바뀌었어요. 새로고침해 주세요.',
   invalid_characters: '저장할 수 없는 문자가 들어 있어요.',
-  required: '내용을 입력해 주세요.',
+  required: '꼭 입력해야 하는 항목이에요.',
   too_short: '{min}자 이상 입력해 주세요.',
   too_long: '{max}자까지 입력할 수 있어요.',
   banned_word: '“{word}” 표현은 쓸 수 없어요.',
