@@ -1,7 +1,8 @@
 import { CATALOG } from '#content/articles/catalog'
 import { NOTICES } from '#content/notices'
 import { guide } from '#server/testing/guides'
-import { button, field, heading, link, pickCountry } from './support/guides'
+import { pickCountry } from './support/guides'
+import { button, heading, labelled, linkSaying } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 const { japanMoney, japanEarthquakes } = CATALOG
@@ -23,9 +24,9 @@ test('Home pins every country’s articles under All, and Japan’s three under 
   await button(page, 'Japan').click()
   await expect(pinned(page)).toHaveText([/Yen/, /passport/, /earthquake/])
 
-  await link(page, japanEarthquakes.titleEn).click()
+  await linkSaying(page, japanEarthquakes.titleEn).click()
   await expect(heading(page, 'Do this first')).toBeVisible()
-  await expect(link(page, '119')).toHaveAttribute('href', 'tel:119')
+  await expect(linkSaying(page, '119')).toHaveAttribute('href', 'tel:119')
   await expect(page.getByText('Compiled on 2027-01-05.')).toBeVisible()
   await expect(page.getByText(NOTICES.en.experience)).toBeVisible()
   await expectAccessible(page)
@@ -55,7 +56,7 @@ test('Mina likes and bookmarks an article, and finds it in her bookmarks', async
   await expect.poll(() => mina.all('/me/bookmarks')).toMatchObject([{ liked: true }])
 
   await page.goto('/my/bookmarks')
-  await link(page, japanMoney.titleEn).click()
+  await linkSaying(page, japanMoney.titleEn).click()
   await expect(button(page, 'Bookmark')).toHaveAttribute('aria-pressed', 'true')
 })
 
@@ -76,7 +77,7 @@ test('script in an article or its title stays text', async ({ page, server }) =>
   await (await server.operator()).post('/articles', guide({ title, body: SCRIPTED }))
 
   await page.goto('/home')
-  await link(page, title).click()
+  await linkSaying(page, title).click()
   const article = page.getByRole('article')
   await expect(heading(page, title)).toBeVisible()
   await expect(article).toContainText('<script>window.wasRun = true</script>')
@@ -94,7 +95,7 @@ test('a deleted article, or Mina’s post, does not open as an article', async (
     await page.goto(`/articles/${id}`)
     await expect(page.getByText('This article no longer exists')).toBeVisible()
   }
-  await link(page, 'Go to Home').click()
+  await linkSaying(page, 'Go to Home').click()
   await expect(pinned(page)).toHaveCount(8)
 })
 
@@ -103,12 +104,12 @@ test('Olive previews a new article, keeps her draft through a reload, and pins i
   server,
 }) => {
   await signIn(page, await server.operator(), '/operator/articles')
-  await expect(link(page, japanMoney.titleEn)).toContainText('Pinned')
+  await expect(linkSaying(page, japanMoney.titleEn)).toContainText('Pinned')
   await expectAccessible(page)
-  await link(page, 'New article').click()
-  await field(page, 'Korean title').fill('방콕 공항철도')
-  await field(page, 'Korean text').fill('## 먼저 할 일\n\n**표(토큰)**를 사세요.')
-  await field(page, 'English title (optional)').fill('Bangkok’s airport line')
+  await linkSaying(page, 'New article').click()
+  await labelled(page, 'Korean title').fill('방콕 공항철도')
+  await labelled(page, 'Korean text').fill('## 먼저 할 일\n\n**표(토큰)**를 사세요.')
+  await labelled(page, 'English title (optional)').fill('Bangkok’s airport line')
 
   await button(page, 'Preview').click()
   await expect(heading(page, '먼저 할 일')).toBeVisible()
@@ -119,17 +120,17 @@ test('Olive previews a new article, keeps her draft through a reload, and pins i
   await expectAccessible(page)
 
   await page.reload()
-  await expect(field(page, 'Korean title')).toHaveValue('방콕 공항철도')
+  await expect(labelled(page, 'Korean title')).toHaveValue('방콕 공항철도')
   await button(page, 'Save').click()
-  await expect(field(page, 'Country')).toHaveAccessibleDescription('Choose a country.')
+  await expect(labelled(page, 'Country')).toHaveAccessibleDescription('Choose a country.')
   await expectAccessible(page)
-  await field(page, 'Country').click()
+  await labelled(page, 'Country').click()
   await pickCountry(page, 'Thailand')
   await button(page, 'Save').click()
-  await expect(link(page, 'Bangkok’s airport line')).toContainText('Thailand')
+  await expect(linkSaying(page, 'Bangkok’s airport line')).toContainText('Thailand')
 
-  await link(page, 'New article').click()
-  await expect(field(page, 'Korean title')).toHaveValue('')
+  await linkSaying(page, 'New article').click()
+  await expect(labelled(page, 'Korean title')).toHaveValue('')
   await page.goto('/home')
   await expect(pinned(page).first()).toContainText('Bangkok’s airport line')
 })
@@ -139,11 +140,11 @@ test('Olive edits and unpins an article from its screen, and both it and Home fo
   server,
 }) => {
   await signIn(page, await server.operator())
-  await link(page, japanMoney.titleEn).click()
+  await linkSaying(page, japanMoney.titleEn).click()
   await button(page, 'More').click()
   await button(page, 'Edit').click()
-  await field(page, 'English text (optional)').fill('Cash is still king.')
-  await field(page, 'Pin on Home').uncheck()
+  await labelled(page, 'English text (optional)').fill('Cash is still king.')
+  await labelled(page, 'Pin on Home').uncheck()
   await button(page, 'Save').click()
 
   await expect(page.getByRole('article')).toContainText('Cash is still king.')

@@ -1,7 +1,8 @@
 import { PASSWORD } from '#server/testing/process'
 import { chooseCountry, goBack, openTab, row, screen } from './support/boards'
+import { button, field } from './support/locators'
 import { expect, signIn, test } from './support/test'
-import { button, commentSaying, field, fillPost, postTitle, writeComment } from './support/writing'
+import { commentSaying, fillPost, postTitle, writeComment } from './support/writing'
 
 const QUESTION = 'Last train from Kansai airport?'
 const ANSWER = 'The Nankai line runs until just before midnight.'

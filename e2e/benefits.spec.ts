@@ -1,5 +1,6 @@
 import { deal, inDays } from '#server/testing/guides'
-import { addShareSheet, button, field, heading, link, pickCountry } from './support/guides'
+import { addShareSheet, pickCountry } from './support/guides'
+import { button, heading, labelled, linkSaying } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 const partners = (page) => page.getByRole('listitem').getByRole('heading')
@@ -24,14 +25,14 @@ test('Acceptance 12: the Philippines shows only its running deals, and share ope
   await button(page, 'Philippines').click()
   await page.getByRole('tab', { name: 'Benefits' }).click()
   await expect(partners(page)).toHaveText(['Mactan Reef Resort'])
-  await expect(link(page, /Mactan Reef/)).toContainText(/Lodging.*Free breakfast.*\d{4} – /)
+  await expect(linkSaying(page, /Mactan Reef/)).toContainText(/Lodging.*Free breakfast.*\d{4} – /)
   await expectAccessible(page)
 
   await button(page, 'All countries').click()
   await expect(partners(page)).toHaveText(['Namba Takoyaki', 'Mactan Reef Resort'])
 
-  await link(page, /Mactan Reef/).click()
-  await expect(link(page, 'Open the deal')).toHaveAttribute('href', reef.url)
+  await linkSaying(page, /Mactan Reef/).click()
+  await expect(linkSaying(page, 'Open the deal')).toHaveAttribute('href', reef.url)
   await expectAccessible(page)
   await button(page, 'Share').click()
   await expect(button(page, 'Copy link')).toBeVisible()
@@ -55,7 +56,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Asia/Seoul']) {
       await olive.post('/benefits', deal({ validTo: `${year}-01-31` }))
       await page.clock.install({ time: `${year}-01-31T14:50:00Z` })
       await page.goto('/benefits')
-      await expect(link(page, /Mactan Reef/)).toContainText(`– 31 Jan ${year}`)
+      await expect(linkSaying(page, /Mactan Reef/)).toContainText(`– 31 Jan ${year}`)
       await page.route('**/api/**', (route) => route.abort())
 
       await page.clock.pauseAt(`${year}-01-31T14:59:00Z`)
@@ -72,8 +73,8 @@ test('a link to an ended deal says so and leads to the others', async ({ page, s
 
   await page.goto(`/benefits/${ended.id}`)
   await expect(page.getByText('This deal has ended.')).toBeVisible()
-  await expect(link(page, 'Open the deal')).toBeHidden()
-  await link(page, 'See other benefits').click()
+  await expect(linkSaying(page, 'Open the deal')).toBeHidden()
+  await linkSaying(page, 'See other benefits').click()
   await expect(page.getByText('No deals are running now')).toBeVisible()
   await expectAccessible(page)
 
@@ -87,36 +88,36 @@ test('Olive’s reversed dates and http link are refused at their fields; mended
   server,
 }) => {
   await signIn(page, await server.operator(), '/operator/benefits')
-  await link(page, 'New deal').click()
-  await field(page, 'Country').click()
+  await linkSaying(page, 'New deal').click()
+  await labelled(page, 'Country').click()
   await pickCountry(page, 'Vietnam')
-  await field(page, 'Category').selectOption('Tour')
-  await field(page, 'Partner name').fill('Hoi An Boats')
-  await field(page, 'Deal text').fill('Children ride free')
-  await field(page, 'Link').fill('http://boats.example')
-  await field(page, 'Last day').fill(inDays(-3))
+  await labelled(page, 'Category').selectOption('Tour')
+  await labelled(page, 'Partner name').fill('Hoi An Boats')
+  await labelled(page, 'Deal text').fill('Children ride free')
+  await labelled(page, 'Link').fill('http://boats.example')
+  await labelled(page, 'Last day').fill(inDays(-3))
   await button(page, 'Save').click()
 
-  await expect(field(page, 'Link')).toHaveAccessibleDescription(/starts with https/)
-  await expect(field(page, 'Link')).toBeFocused()
-  await expect(field(page, 'Last day')).toHaveAccessibleDescription(/cannot be before the first/)
+  await expect(labelled(page, 'Link')).toHaveAccessibleDescription(/starts with https/)
+  await expect(labelled(page, 'Link')).toBeFocused()
+  await expect(labelled(page, 'Last day')).toHaveAccessibleDescription(/cannot be before the first/)
   await expectAccessible(page)
 
-  await field(page, 'Link').fill(' https://boats.example ')
-  await field(page, 'Last day').fill(inDays(3))
+  await labelled(page, 'Link').fill(' https://boats.example ')
+  await labelled(page, 'Last day').fill(inDays(3))
   await button(page, 'Save').click()
-  await expect(link(page, /Hoi An Boats/)).toContainText(/Vietnam · Tour.*Running/)
+  await expect(linkSaying(page, /Hoi An Boats/)).toContainText(/Vietnam · Tour.*Running/)
   await expectAccessible(page)
 
-  await link(page, /Hoi An Boats/).click()
-  await field(page, 'Show in the Benefits tab').uncheck()
+  await linkSaying(page, /Hoi An Boats/).click()
+  await labelled(page, 'Show in the Benefits tab').uncheck()
   await button(page, 'Save').click()
-  await expect(link(page, /Hoi An Boats/)).toContainText('Off')
+  await expect(linkSaying(page, /Hoi An Boats/)).toContainText('Off')
   expect(await server.guest.all('/benefits')).toEqual([])
 
-  await link(page, /Hoi An Boats/).click()
+  await linkSaying(page, /Hoi An Boats/).click()
   await expect(heading(page, 'Edit deal')).toBeVisible()
-  await expect(field(page, 'Show in the Benefits tab')).not.toBeChecked()
+  await expect(labelled(page, 'Show in the Benefits tab')).not.toBeChecked()
   await button(page, 'Delete').click()
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
   await expect(page.getByText('No deals yet')).toBeVisible()
@@ -127,19 +128,19 @@ test('a deal whose answer was lost is saved once, with Olive’s later change', 
   server,
 }) => {
   await signIn(page, await server.operator(), '/operator/benefits/new')
-  await field(page, 'Country').click()
+  await labelled(page, 'Country').click()
   await pickCountry(page, 'Japan')
-  await field(page, 'Partner name').fill('Namba Takoyaki')
-  await field(page, 'Deal text').fill('One free drink')
-  await field(page, 'Link').fill('https://namba.example')
-  await field(page, 'Last day').fill(inDays(3))
+  await labelled(page, 'Partner name').fill('Namba Takoyaki')
+  await labelled(page, 'Deal text').fill('One free drink')
+  await labelled(page, 'Link').fill('https://namba.example')
+  await labelled(page, 'Last day').fill(inDays(3))
   const loseAnswer = (route) => route.fetch().then(() => route.abort())
   await page.route('**/api/benefits', loseAnswer, { times: 1 })
   await button(page, 'Save').click()
   await expect(page.getByText('You are offline')).toBeVisible()
 
-  await field(page, 'Deal text').fill('Two free drinks')
+  await labelled(page, 'Deal text').fill('Two free drinks')
   await button(page, 'Save').click()
-  await expect(link(page, /Namba Takoyaki/)).toContainText('Two free drinks')
+  await expect(linkSaying(page, /Namba Takoyaki/)).toContainText('Two free drinks')
   expect(await server.guest.all('/benefits')).toHaveLength(1)
 })

@@ -1,7 +1,7 @@
 import { allReport, FIVE_REPORTERS, suspend } from '#server/testing/moderation'
+import { button } from './support/locators'
 import { expect, signIn, test } from './support/test'
 import {
-  button,
   commentBox,
   comments,
   commentSaying,

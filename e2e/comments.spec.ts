@@ -1,7 +1,7 @@
 import { goBack } from './support/boards'
+import { button } from './support/locators'
 import { expect, expectAccessible, signIn, test, typeComposing } from './support/test'
 import {
-  button,
   chooseFromMenu,
   commentBox,
   comments,

@@ -1,6 +1,7 @@
 import { goBack } from './support/boards'
+import { button, field } from './support/locators'
 import { expect, expectAccessible, signIn, test, typeComposing } from './support/test'
-import { button, chooseFromMenu, field, fillPost, postTitle } from './support/writing'
+import { chooseFromMenu, fillPost, postTitle } from './support/writing'
 
 const hashtagChips = (page) => page.getByRole('button', { name: /^Remove #/ })
 

@@ -1,14 +1,15 @@
 import { CATALOG } from '#content/articles/catalog'
 import { guide } from '#server/testing/guides'
 import { screen } from './support/boards'
-import { button, heading, link, pickCountry } from './support/guides'
+import { pickCountry } from './support/guides'
+import { button, heading, linkSaying } from './support/locators'
 import { Phone } from './support/native/phone'
 import { expect, expectAccessible, test } from './support/test'
 
 const { japanMoney, japanEarthquakes, vietnamHospitals } = CATALOG
 
 async function openHelp(page) {
-  await link(page, /In an emergency/).click()
+  await linkSaying(page, /In an emergency/).click()
   await expect(heading(page, 'Emergency help')).toBeVisible()
   await expect(screen(page)).toHaveCount(1)
 }
@@ -18,24 +19,24 @@ test.describe('with another consular number in the config', () => {
 
   test('a guest dials it from Home, and picks the country that they are in', async ({ page }) => {
     await page.goto('/home')
-    await expect(link(page, /^Consular/)).toHaveAttribute('href', 'tel:+8225550100')
+    await expect(linkSaying(page, /^Consular/)).toHaveAttribute('href', 'tel:+8225550100')
 
     await openHelp(page)
-    await expect(link(page, /^\+82-2-555-0100/)).toHaveAttribute('href', 'tel:+8225550100')
+    await expect(linkSaying(page, /^\+82-2-555-0100/)).toHaveAttribute('href', 'tel:+8225550100')
     await expectAccessible(page)
     await button(page, 'Thailand').click()
-    await expect(link(page, 'Ambulance 1669')).toHaveAttribute('href', 'tel:1669')
-    await expect(link(page, 'Tourist police 1155')).toBeVisible()
+    await expect(linkSaying(page, 'Ambulance 1669')).toHaveAttribute('href', 'tel:1669')
+    await expect(linkSaying(page, 'Tourist police 1155')).toBeVisible()
     await expectAccessible(page)
 
     await button(page, 'Change country').click()
     await pickCountry(page, 'Peru')
     await expect(page.getByText('We have no local numbers for this country.')).toBeVisible()
-    await expect(link(page, /police/i)).toHaveCount(0)
+    await expect(linkSaying(page, /police/i)).toHaveCount(0)
     await expect(heading(page, 'Lost your passport?')).toBeVisible()
 
     await button(page, 'Back').click()
-    await expect(link(page, japanMoney.titleEn)).toBeVisible()
+    await expect(linkSaying(page, japanMoney.titleEn)).toBeVisible()
   })
 })
 
@@ -49,10 +50,10 @@ test('the installed app has the numbers and the articles on a first start with n
 
   await openHelp(page)
   await button(page, 'Vietnam').click()
-  await expect(link(page, 'Police 113')).toBeVisible()
-  await expect(link(page, /^\+82-2-3210-0404/)).toBeVisible()
+  await expect(linkSaying(page, 'Police 113')).toBeVisible()
+  await expect(linkSaying(page, /^\+82-2-3210-0404/)).toBeVisible()
   await expect(heading(page, 'On a data-only SIM that cannot dial?')).toBeVisible()
-  await link(page, vietnamHospitals.titleEn).click()
+  await linkSaying(page, vietnamHospitals.titleEn).click()
   await expect(page.getByRole('article')).toContainText('Call your insurer at once.')
 })
 
@@ -70,8 +71,8 @@ test.describe('in the web app', () => {
 
     await openHelp(page)
     await button(page, 'Japan').click()
-    await expect(link(page, 'Police 110')).toBeVisible()
-    await link(page, japanEarthquakes.titleEn).click()
+    await expect(linkSaying(page, 'Police 110')).toBeVisible()
+    await linkSaying(page, japanEarthquakes.titleEn).click()
     await expect(page.getByRole('article')).toContainText('Protect your head')
   })
 })
@@ -90,9 +91,9 @@ test('Olive’s edit and deletion replace the bundled copies, even unopened', as
 
   await phone.setOnline(false)
   const page = await phone.launch()
-  await expect(link(page, 'Yen in 2027')).toBeVisible()
-  await expect(link(page, japanEarthquakes.titleEn)).toHaveCount(0)
-  await link(page, 'Yen in 2027').click()
+  await expect(linkSaying(page, 'Yen in 2027')).toBeVisible()
+  await expect(linkSaying(page, japanEarthquakes.titleEn)).toHaveCount(0)
+  await linkSaying(page, 'Yen in 2027').click()
   await expect(page.getByRole('article')).toContainText('Bring more cash.')
 
   const linked = await phone.launch(`travelcommunity://articles/${japanEarthquakes.id}`)

@@ -1,4 +1,4 @@
-import { heading, link } from './support/guides'
+import { heading, linkSaying } from './support/locators'
 import { expect, expectAccessible, test } from './support/test'
 
 test.use({ settings: { CONTACT_EMAIL: 'help@travel.example' } })
@@ -23,7 +23,7 @@ test.describe('on a Korean phone', () => {
   test('the deletion page leads through sign-in towards deleting the account', async ({ page }) => {
     await page.goto('/delete-account')
     await expect(heading(page, '계정 삭제')).toBeVisible()
-    await link(page, '로그인하고 계정 삭제하기').click()
+    await linkSaying(page, '로그인하고 계정 삭제하기').click()
     await expect(page).toHaveURL('/sign-in?next=/my/delete')
   })
 })

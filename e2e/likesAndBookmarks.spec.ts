@@ -1,6 +1,7 @@
 import { askMany, goBack, row as rowTitled, scrollToRow } from './support/boards'
+import { button } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
-import { button, holdRequests, loseNextAnswer, postTitle, signInWhenAsked } from './support/writing'
+import { holdRequests, loseNextAnswer, postTitle, signInWhenAsked } from './support/writing'
 
 const TITLE = 'Last train from Kansai airport?'
 const row = (page) => page.getByRole('link', { name: TITLE })

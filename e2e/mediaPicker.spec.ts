@@ -1,6 +1,7 @@
 import { makePhoto } from '#server/testing/media/photos'
 import { uploadPhoto } from '#server/testing/media/uploads'
 import { makeVideo } from '#server/testing/media/videos'
+import { button } from './support/locators'
 import {
   addPhotos,
   addVideo,
@@ -13,7 +14,6 @@ import {
   touch,
 } from './support/media'
 import { expect, expectAccessible, signIn, test } from './support/test'
-import { button } from './support/writing'
 
 const BYTES = '**/api/media/*/file'
 

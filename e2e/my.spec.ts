@@ -1,6 +1,7 @@
 import { createClient } from '#server/testing/client'
 import { suspend } from '#server/testing/moderation'
-import { button, expectOnMyAs, field, link, signOut, storedToken } from './support/accounts'
+import { expectOnMyAs, signOut, storedToken } from './support/accounts'
+import { button, field, link } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 const openTab = (page, name: string) => page.getByRole('tab', { name }).click()

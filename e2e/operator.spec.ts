@@ -1,11 +1,11 @@
 import { allReport, FIVE_REPORTERS, report } from '#server/testing/moderation'
 import { goBack, openTab, rowTitles, screen } from './support/boards'
+import { button } from './support/locators'
 import { choose, toast } from './support/moderation'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 const rows = (page) => screen(page).getByRole('listitem')
 const link = (page, name) => screen(page).getByRole('link', { name })
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('Olive deals with a spammer’s five accounts in one step from the queue', async ({
   page,

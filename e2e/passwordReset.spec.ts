@@ -1,5 +1,6 @@
 import { startMailServer } from '#server/testing/standIns/smtp'
-import { button, expectOnMyAs, field, link } from './support/accounts'
+import { expectOnMyAs } from './support/accounts'
+import { button, field, link } from './support/locators'
 import { expect, expectAccessible, test } from './support/test'
 
 const mailTest = test.extend({

@@ -1,13 +1,7 @@
 import { allReport, FIVE_REPORTERS } from '#server/testing/moderation'
+import { button } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
-import {
-  button,
-  chooseFromMenu,
-  commentBox,
-  comments,
-  holdRequests,
-  postTitle,
-} from './support/writing'
+import { chooseFromMenu, commentBox, comments, holdRequests, postTitle } from './support/writing'
 
 const TITLE = 'Last train from Kansai airport?'
 const LONG_BODY = `${'Long story. '.repeat(30)}The end.`

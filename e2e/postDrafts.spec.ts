@@ -1,12 +1,11 @@
 import { makePhoto } from '#server/testing/media/photos'
 import { goBack } from './support/boards'
+import { button, field } from './support/locators'
 import { addPhotos, expectUploaded, publish } from './support/media'
 import { expect, expectAccessible, signIn, test } from './support/test'
 import {
-  button,
   chooseFromMenu,
   expireAtNextWrite,
-  field,
   fillPost,
   holdRequests,
   loseNextAnswer,

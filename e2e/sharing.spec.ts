@@ -1,6 +1,6 @@
 import { CATALOG } from '#content/articles/catalog'
 import { deal } from '#server/testing/guides'
-import { button, field, heading, link } from './support/guides'
+import { button, heading, labelled, linkSaying } from './support/locators'
 import { Phone } from './support/native/phone'
 import { expect, expectAccessible, test } from './support/test'
 
@@ -35,14 +35,14 @@ test('when sharing and the clipboard both fail, the link is shown to copy by han
   await button(page, 'Share').click()
   await button(page, 'Send with a messenger or app').click()
 
-  await expect(field(page, 'Link')).toHaveValue(`${server.url}/p/${japanMoney.id}`)
+  await expect(labelled(page, 'Link')).toHaveValue(`${server.url}/p/${japanMoney.id}`)
   await expectAccessible(page)
 })
 
 test('the installed app shares the server’s address, not its own', async ({ context, server }) => {
   const phone = new Phone(context, server.url)
   const page = await phone.launch()
-  await link(page, japanMoney.titleEn).click()
+  await linkSaying(page, japanMoney.titleEn).click()
   await button(page, 'Share').click()
   await button(page, 'Send with a messenger or app').click()
 
@@ -86,7 +86,7 @@ test('markup stays text on a shared page, which leads to the same post in the ap
   await expect(page.getByText('<b>Mal</b>')).toBeVisible()
   expect(await page.evaluate('window.wasRun')).toBeUndefined()
 
-  await link(page, 'Continue on the web').click()
+  await linkSaying(page, 'Continue on the web').click()
   await expect(page).toHaveURL(`/posts/${post.id}`)
   await expect(heading(page, MARKUP)).toBeVisible()
   expect(await page.evaluate('window.wasRun')).toBeUndefined()

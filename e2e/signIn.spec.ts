@@ -1,6 +1,7 @@
 import { createClient } from '#server/testing/client'
 import { PASSWORD } from '#server/testing/process'
-import { button, expectOnMyAs, field, link, storedToken } from './support/accounts'
+import { expectOnMyAs, storedToken } from './support/accounts'
+import { button, field, link } from './support/locators'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 test('Mina signs in from My, is taken back there, and stays signed in', async ({

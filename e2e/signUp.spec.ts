@@ -1,6 +1,7 @@
 import { serviceDate } from '#contract/calendar'
 import { PASSWORD } from '#server/testing/process'
-import { button, expectOnMyAs, field, fillRegistration, link } from './support/accounts'
+import { expectOnMyAs, fillRegistration } from './support/accounts'
+import { button, field, link } from './support/locators'
 import { expect, expectAccessible, test, typeComposing } from './support/test'
 
 const thisYear = Number(serviceDate(new Date()).slice(0, 4))

@@ -1,16 +1,14 @@
 import {
   agreeAtProvider,
-  button,
   catchAppLinks,
   expectOnMyAs,
-  field,
   fillRegistration,
-  link,
   register,
   signOut,
   socialTest as test,
   storedToken,
 } from './support/accounts'
+import { button, field, link } from './support/locators'
 import { expect, expectAccessible } from './support/test'
 
 const KAKAO_ID = '9007199254740993123'

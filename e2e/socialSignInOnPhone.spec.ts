@@ -1,13 +1,12 @@
 import { APP_ID } from '#contract/nativeApp'
 import {
   agreeAtProvider,
-  button,
   catchAppLinks,
   expectOnMyAs,
-  link,
   register,
   socialTest as test,
 } from './support/accounts'
+import { button, link } from './support/locators'
 import { Phone } from './support/native/phone'
 import { expect, expectAccessible } from './support/test'
 

@@ -1,10 +1,7 @@
 import { startAppleStandIn } from '#server/testing/standIns/apple'
 import { startOpenIdStandIn } from '#server/testing/standIns/openId'
+import { button, field, link } from './locators'
 import { expect, test } from './test'
-
-export const button = (page, name: string) => page.getByRole('button', { name, exact: true })
-export const link = (page, name: string) => page.getByRole('link', { name, exact: true })
-export const field = (page, name: string) => page.getByRole('textbox', { name, exact: true })
 
 export async function fillRegistration(page, nickname: string, birthYear = '1990') {
   await field(page, 'Nickname').fill(nickname)

@@ -1,11 +1,5 @@
 import type { Page } from '@playwright/test'
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true })
-export const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name })
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true })
-
 /** In the open country picker. */
 export async function pickCountry(page: Page, name: string) {
   const picker = page.locator('ion-modal')

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
+import { button } from './locators'
 import { expect, signIn } from './test'
-import { button, fillPost } from './writing'
+import { fillPost } from './writing'
 
 export const picker = (page: Page) => page.getByRole('group', { name: 'Photos and video' })
 export const postButton = (page: Page) => button(page, 'Post')

@@ -1,8 +1,7 @@
 import type { Page, Route } from '@playwright/test'
 import { PASSWORD } from '#server/testing/process'
+import { button, field } from './locators'
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 export const postTitle = (page: Page, name: string) =>
   page.getByRole('heading', { level: 1, name, exact: true })
 

@@ -14,7 +14,7 @@ import { placeFinder } from '@/utils/placeSearch'
 
 const MAX_MATCHES = 60
 
-export interface CountryEntry {
+interface CountryEntry {
   country: BundledCountry
   /** The cities that matched a search. */
   cities?: City[]

@@ -19,14 +19,17 @@ const title = computed(() => {
 <template>
   <EmptyState :icon="searchOutline" :title="t('nothing', { query })" :hint="t('nothingHint')">
     <div class="stack actions">
-      <AppButton small
+      <AppButton
+        small
         :icon="createOutline"
         :to="routeTo('compose', {}, { title })"
         @click="$emit('ask')"
       >
         {{ t('ask') }}
       </AppButton>
-      <AppButton small v-if="canWiden" variant="text" @click="$emit('widen')">{{ t('widen') }}</AppButton>
+      <AppButton v-if="canWiden" small variant="text" @click="$emit('widen')">{{
+        t('widen')
+      }}</AppButton>
     </div>
   </EmptyState>
 </template>

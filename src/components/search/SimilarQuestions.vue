@@ -13,10 +13,7 @@ import IconButton from '../base/IconButton.vue'
 
 const PAUSE_MS = 400
 
-const {
-  title,
-  countryCode = null,
-} = defineProps<{
+const { title, countryCode = null } = defineProps<{
   title: string
   countryCode?: string | null
 }>()

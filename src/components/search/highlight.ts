@@ -1,6 +1,6 @@
 import { fold, withoutSpaces } from '#contract/search'
 
-export interface Run {
+interface Run {
   text: string
   isMatch: boolean
 }
