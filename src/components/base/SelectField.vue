@@ -24,6 +24,7 @@ const model = defineModel<Value>({ required: true })
 <style scoped lang="scss">
 select {
   padding: var(--input-padding);
+  padding-inline-end: calc(1em + 24px);
   border-radius: inherit;
   outline: none;
   background: inherit;

@@ -54,6 +54,7 @@ const isPicking = ref(false)
 
 h2 {
   flex: 1 1 7rem;
+  padding-block: 8px;
   font-size: var(--text-title);
 }
 

@@ -17,7 +17,7 @@ export const t = defineMessages({
     otherCountry: 'Another country',
     change: 'Change',
     changeCountry: 'Change country',
-    localNumbers: '{country}: local numbers',
+    localNumbers: '{country} numbers',
     noNumbers:
       'We have no local numbers for this country. Ask someone nearby, or call the consular centre below.',
   },
