@@ -4,7 +4,7 @@ import boundaries from 'eslint-plugin-boundaries'
 const APP_LAYERS = ['router', 'views', 'components', 'api', 'utils']
 const SERVER_LAYERS = ['commands', 'features', 'visibility', 'platform']
 
-/** Services call only the features of a later group. Routes may compose any. */
+/** Services call only the features of a later group. Routes may compose any, and queries are shared. */
 const FEATURE_ORDER = [
   ['samples', 'backup', 'deletion', 'pages'],
   ['moderation', 'social', 'articles', 'benefits'],
@@ -65,7 +65,7 @@ const services = { regex: '/service$', allowTypeImports: true, message: 'Queries
 const featureOrder = FEATURE_ORDER.slice(1).flatMap((group, index) => {
   const earlier = FEATURE_ORDER.slice(0, index + 1).flat()
   const backwards = {
-    regex: `^(#server/features|\\.\\.)/(${earlier.join('|')})/`,
+    regex: `^(#server/features|\\.\\.)/(${earlier.join('|')})/(?!\\w*[qQ]ueries$)`,
     message: 'Services call only rightwards; compose the two in a route.',
   }
   const folder = `server/features/@(${group.join('|')})/**`

@@ -32,7 +32,7 @@ export function isAuthorOrOperator(viewer: ViewerParams, authorColumn: string) {
  * inquiry, and no inquiry from an operator. Reads the post from the table `posts`.
  */
 export function isNotBlocked(viewer: ViewerParams, authorColumn: string) {
-  return sql<SqlBool>`(posts.feed in ('articles', 'inquiry') or not exists (
+  return sql<SqlBool>`(${viewer.viewerId} = '' or posts.feed in ('articles', 'inquiry') or not exists (
     select 1 from blocks
     where blocks."blockerId" = ${viewer.viewerId} and blocks."blockedId" = ${sql.ref(authorColumn)}
   ))`

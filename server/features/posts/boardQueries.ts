@@ -4,7 +4,8 @@ import { prepared } from '#server/platform/database/prepared'
 import type { Window } from '#server/platform/paging'
 import { postIsListedFor } from '#server/visibility/posts'
 import type { ViewerAnd } from '#server/visibility/viewerParams'
-import { fromPosts, rowColumns, stampColumns } from './listQueries'
+import { fromPosts, rowColumns } from './listQueries'
+import { stampOf } from './stampQueries'
 
 export interface BoardShape {
   feed: 'places' | 'free' | 'inquiry'
@@ -52,5 +53,5 @@ export const boardRows = prepared((db, p: ViewerAnd<BoardValues>, shape: BoardSh
 )
 
 export const boardStamps = prepared((db, p: ViewerAnd<BoardValues>, shape: BoardShape) =>
-  fromBoard(db, p, shape).select(stampColumns(p)),
+  fromBoard(db, p, shape).select(['posts.seq', 'posts.likeCount', stampOf(p)]),
 )

@@ -1,17 +1,10 @@
-import { sql } from 'kysely'
 import { AUTHOR_COLUMNS } from '#server/features/users/authors'
-import type { Flag } from '#server/platform/database/columns'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
 import type { Window } from '#server/platform/paging'
 import { postExistsFor, postIsListedFor, postIsWithheldFrom } from '#server/visibility/posts'
 import type { ViewerAnd, ViewerParams } from '#server/visibility/viewerParams'
-
-function hasMarked(table: 'likes' | 'bookmarks', { viewerId }: ViewerParams) {
-  return sql<Flag | null>`(
-    select 1 from ${sql.table(table)} where "userId" = ${viewerId} and "postSeq" = posts.seq
-  )`
-}
+import { hasMarked, stampOf } from './stampQueries'
 
 export function fromPosts(db: Db) {
   return db
@@ -55,24 +48,6 @@ export function rowColumns(viewer: ViewerParams) {
   ] as const
 }
 
-/**
- * The stamp changes with anything that changes the row: every edit moves `updatedAt`, and the rest
- * is listed here. Only the public boards' visible posts have one; other rows hold expiring links.
- */
-function stampOf(viewer: ViewerParams) {
-  return sql<string | null>`case
-    when posts.status = 'visible' and posts.feed in ('places', 'free') then concat(
-      posts."updatedAt", posts."likeCount", '/', posts."commentCount", '/', posts."reportCount", '/',
-      ${hasMarked('likes', viewer)}, '/', ${hasMarked('bookmarks', viewer)}, '/', posts."acceptedCommentId", '/',
-      users.role, users."avatarMediaId", '/', users.nickname, '/', cities."nameKo", '/', cities."nameEn"
-    )
-  end`.as('stamp')
-}
-
-export function stampColumns(viewer: ViewerParams) {
-  return ['posts.seq', 'posts.likeCount', stampOf(viewer)] as const
-}
-
 /** What `presentPosts` needs. It filters nothing: add a rule from `visibility`. */
 export function selectPostRows(db: Db, viewer: ViewerParams) {
   return fromPosts(db).select(rowColumns(viewer))
@@ -88,20 +63,10 @@ export const postsByIds = prepared((db, p: ViewerAnd<{ ids: string[] }>) =>
 
 export type PostRow = RowOf<typeof postsByIds>
 
-function fromListedAmong(db: Db, p: ViewerAnd<{ seqs: number[] }>) {
-  return fromPosts(db)
-    .where(postIsListedFor(p))
-    .where((eb) => eb('posts.seq', '=', eb.fn.any(p.seqs)))
-}
-
-export const stampsBySeqs = prepared((db, p: ViewerAnd<{ seqs: number[] }>) =>
-  fromListedAmong(db, p).select(stampColumns(p)),
-)
-
-export type Stamp = RowOf<typeof stampsBySeqs>
-
 export const stampedPostsBySeqs = prepared((db, p: ViewerAnd<{ seqs: number[] }>) =>
-  fromListedAmong(db, p).select([...rowColumns(p), stampOf(p)]),
+  selectListed(db, p)
+    .select(stampOf(p))
+    .where((eb) => eb('posts.seq', '=', eb.fn.any(p.seqs))),
 )
 
 export const wholePost = prepared((db, p: ViewerAnd<{ id: string }>) =>

@@ -3,8 +3,9 @@ import type { RenderedItems } from '#server/platform/http/renderedPages'
 import type { Platform } from '#server/platform/platform'
 import type { Viewer } from '#server/platform/viewer'
 import { viewerValues } from '#server/visibility/viewerParams'
-import { stampedPostsBySeqs, stampsBySeqs, type Stamp } from './listQueries'
+import { stampedPostsBySeqs } from './listQueries'
 import { presentPosts } from './present'
+import type { Stamped } from './stampQueries'
 
 // Turning rows into JSON costs more than finding them, so each process keeps the JSON of the rows
 // it has lately sent. The database still decides, on every request, which posts the viewer gets,
@@ -19,7 +20,7 @@ const utf8 = new TextEncoder()
 export async function renderStamped(
   platform: Platform,
   viewer: Viewer,
-  stamps: Stamp[],
+  stamps: Stamped[],
 ): Promise<RenderedItems> {
   const cache = cacheOf(platform)
   const rendered = new Map<number, Uint8Array>()
@@ -39,16 +40,6 @@ export async function renderStamped(
     }
   }
   return { json: stamps.map(({ seq }) => rendered.get(seq)).filter((json) => json !== undefined) }
-}
-
-/** In the order asked for, less those that the viewer may not list. */
-export async function renderPostsBySeqs(platform: Platform, viewer: Viewer, seqs: number[]) {
-  const stamps = await stampsBySeqs.all(platform.db, { seqs, ...viewerValues(viewer) })
-  return renderStamped(
-    platform,
-    viewer,
-    stamps.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq)),
-  )
 }
 
 function cacheOf(platform: Platform) {

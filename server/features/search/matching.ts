@@ -1,6 +1,7 @@
+import type { Stamped } from '#server/features/posts/stampQueries'
 import { MAX_SEQ } from '#server/platform/paging'
 import { toEntry } from './entries'
-import { selectSeqs, selectTexts, type Searcher, type Window } from './queries'
+import { selectHits, selectCandidates, type Searcher, type Window } from './queries'
 import { anywhere, asWholeWord, hasAnywhere, type Term } from './terms'
 import { allOf, boardToken, except, hashtagToken } from './tokens'
 
@@ -23,7 +24,7 @@ export interface Position {
 
 export const START: Position = { tier: 0, seq: MAX_SEQ }
 
-type Tier = (window: Window) => Promise<{ seq: number; isMatch: boolean }[]>
+type Tier = (window: Window) => Promise<{ post: Stamped; isMatch: boolean }[]>
 
 /** Hashtags and whole words, which the index knows for certain, and then parts of words. */
 function tiersOf(searcher: Searcher, { terms, hashtags, scope }: Criteria): Tier[] {
@@ -31,14 +32,14 @@ function tiersOf(searcher: Searcher, { terms, hashtags, scope }: Criteria): Tier
   const wholeWords = terms.map(asWholeWord)
 
   const whole: Tier = async (window) => {
-    const rows = await selectSeqs(searcher, allOf([...wholeWords, ...filters]), window)
-    return rows.map(({ seq }) => ({ seq, isMatch: true }))
+    const rows = await selectHits(searcher, allOf([...wholeWords, ...filters]), window)
+    return rows.map((post) => ({ post, isMatch: true }))
   }
   const partial: Tier = async (window) => {
     const tokens = except(allOf([...terms.map(anywhere), ...filters]), allOf(wholeWords))
-    return (await selectTexts(searcher, tokens, window)).map((row) => {
+    return (await selectCandidates(searcher, tokens, window)).map((row) => {
       const entry = toEntry(row)
-      return { seq: row.seq, isMatch: terms.every((term) => hasAnywhere(entry, term)) }
+      return { post: row, isMatch: terms.every((term) => hasAnywhere(entry, term)) }
     })
   }
   return terms.length > 0 ? [whole, partial] : [whole]
@@ -48,28 +49,28 @@ export async function findMatches(
   searcher: Searcher,
   criteria: Criteria,
   { from, limit }: { from: Position; limit: number },
-): Promise<{ seqs: number[]; next?: Position }> {
-  const seqs: number[] = []
+): Promise<{ hits: Stamped[]; next?: Position }> {
+  const hits: Stamped[] = []
   let last = from
   let candidatesRead = 0
 
   for (const [tier, read] of tiersOf(searcher, criteria).entries()) {
     if (tier < from.tier) continue
     // One more than the page holds shows that there is a next page.
-    for (let size = limit + 1 - seqs.length; ; size *= BATCH_GROWTH) {
-      if (candidatesRead >= MAX_CANDIDATES) return { seqs, next: last }
+    for (let size = limit + 1 - hits.length; ; size *= BATCH_GROWTH) {
+      if (candidatesRead >= MAX_CANDIDATES) return { hits, next: last }
       const candidates = await read({
         before: last.tier === tier ? last.seq : MAX_SEQ,
         limit: size,
       })
       candidatesRead += candidates.length
-      for (const { seq, isMatch } of candidates) {
-        if (isMatch && seqs.length === limit) return { seqs, next: last }
-        if (isMatch) seqs.push(seq)
-        last = { tier, seq }
+      for (const { post, isMatch } of candidates) {
+        if (isMatch && hits.length === limit) return { hits, next: last }
+        if (isMatch) hits.push(post)
+        last = { tier, seq: post.seq }
       }
       if (candidates.length < size) break
     }
   }
-  return { seqs }
+  return { hits }
 }

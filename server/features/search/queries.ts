@@ -1,4 +1,5 @@
 import { sql, type Compilable } from 'kysely'
+import { stampOf } from '#server/features/posts/stampQueries'
 import type { Db } from '#server/platform/database/database'
 import { prepared, type Params, type RowOf } from '#server/platform/database/prepared'
 import type { Viewer } from '#server/platform/viewer'
@@ -26,10 +27,12 @@ export interface Window {
 type MatchParams = Params<ViewerValues & Window & { match: string }>
 
 /** Reads, newest first, the posts that the tokens pick and the viewer may list. */
-function matchQuery<Row extends { seq: number }>(select: (matches: Matches) => Compilable<Row>) {
+function matchQuery<Row extends { seq: number }>(
+  select: (matches: Matches, p: MatchParams) => Compilable<Row>,
+) {
   const query = prepared((db, p: MatchParams, pass: Pass) => {
     const matches = engineOf(db).selectMatches(db, p, pass)
-    return select(matches.where(postIsListedFor(p)).limit(p.limit))
+    return select(matches.where(postIsListedFor(p)).limit(p.limit), p)
   })
 
   return async ({ db, viewer }: Searcher, tokens: TokenQuery, { before, limit }: Window) => {
@@ -43,7 +46,11 @@ function matchQuery<Row extends { seq: number }>(select: (matches: Matches) => C
   }
 }
 
-export const selectSeqs = matchQuery((matches) => matches.select('posts.seq'))
+export const selectHits = matchQuery((matches, p) => matches.select(['posts.seq', stampOf(p)]))
+
+export const selectCandidates = matchQuery((matches, p) =>
+  matches.select([...SEARCHABLE, stampOf(p)]),
+)
 
 export const selectTexts = matchQuery((matches) => matches.select(SEARCHABLE))
 

@@ -1,7 +1,8 @@
 import { pageOf } from '#contract/schemas/common'
 import { Post } from '#contract/schemas/posts'
 import { SearchPage, SearchQuery, SimilarQuery } from '#contract/schemas/search'
-import { renderPostsBySeqs } from '#server/features/posts/rowCache'
+import { listPostsByIds } from '#server/features/posts/reading'
+import { renderStamped } from '#server/features/posts/rowCache'
 import { PUBLIC } from '#server/platform/http/access'
 import { sendPage } from '#server/platform/http/renderedPages'
 import type { Routes } from '#server/platform/http/routes'
@@ -20,8 +21,8 @@ export const searchRoutes: Routes = (router, platform) => {
       },
     },
     async ({ viewer, query }, reply) => {
-      const { seqs, ...page } = await searchPosts(platform, viewer, query)
-      return sendPage(reply, { items: await renderPostsBySeqs(platform, viewer, seqs), ...page })
+      const { hits, ...page } = await searchPosts(platform, viewer, query)
+      return sendPage(reply, { items: await renderStamped(platform, viewer, hits), ...page })
     },
   )
 
@@ -35,12 +36,9 @@ export const searchRoutes: Routes = (router, platform) => {
         response: { 200: pageOf(Post) },
       },
     },
-    async ({ viewer, query }, reply) => {
-      const seqs = await findSimilarQuestions(platform, viewer, query)
-      return sendPage(reply, {
-        items: await renderPostsBySeqs(platform, viewer, seqs),
-        nextCursor: null,
-      })
+    async ({ viewer, query }) => {
+      const ids = await findSimilarQuestions(platform, viewer, query)
+      return { items: await listPostsByIds(platform, viewer, ids), nextCursor: null }
     },
   )
 }

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import type { SearchPage, SearchQuery } from '#contract/schemas/search'
 import { fold, parseQuery } from '#contract/search'
 import { requireCountry } from '#server/features/places/service'
+import type { Stamped } from '#server/features/posts/stampQueries'
 import { decodeCursor, encodeCursor, Seq } from '#server/platform/paging'
 import type { Platform } from '#server/platform/platform'
 import type { Viewer } from '#server/platform/viewer'
@@ -25,15 +26,15 @@ interface Words {
   searcher: Searcher
 }
 
-export type Hits = Omit<SearchPage, 'items'> & { seqs: number[] }
+export type Results = Omit<SearchPage, 'items'> & { hits: Stamped[] }
 
-const NOTHING: Hits = { seqs: [], nextCursor: null, highlights: [], isApproximate: false }
+const NOTHING: Results = { hits: [], nextCursor: null, highlights: [], isApproximate: false }
 
 export async function searchPosts(
   platform: Platform,
   viewer: Viewer,
   { q, scope, cursor, limit }: SearchQuery,
-): Promise<Hits> {
+): Promise<Results> {
   if (scope.length === 2) requireCountry(scope, 'scope')
   const position = decodeCursor(Cursor, cursor)
   const query = parseQuery(q)
@@ -47,10 +48,10 @@ export async function searchPosts(
     const terms = await READINGS[reading]({ words, places, searcher })
     if (!terms) continue
     const window = { from: position ?? START, limit }
-    const { seqs, next } = await findMatches(searcher, { terms, hashtags, scope }, window)
-    if (seqs.length === 0 && !next) continue
+    const { hits, next } = await findMatches(searcher, { terms, hashtags, scope }, window)
+    if (hits.length === 0 && !next) continue
     return {
-      seqs,
+      hits,
       nextCursor: next ? encodeCursor({ reading, ...next }) : null,
       highlights: [
         ...new Set([...terms.flat().map(({ text }) => text), ...hashtags.map((tag) => `#${tag}`)]),

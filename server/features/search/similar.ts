@@ -34,11 +34,11 @@ export async function findSimilarQuestions(
   platform: Platform,
   viewer: Viewer,
   { title, country, except }: SimilarQuery,
-): Promise<number[]> {
+): Promise<string[]> {
   const places = await loadPlaceNames(platform)
   const terms = keyTerms(title, places)
   const weightOf = (term: Term) => (places.has(term[0].text) ? WEIGHT.place : WEIGHT.subject)
-  const found = new Map<number, { seq: number; solved: number; score: number }>()
+  const found = new Map<number, { id: string; seq: number; solved: number; score: number }>()
 
   for (const tokens of narrowestFirst(terms.map(anywhere))) {
     for (const post of await selectQuestions({ db: platform.db, viewer }, tokens, NEWEST)) {
@@ -49,7 +49,7 @@ export async function findSimilarQuestions(
       const likeness = shared.reduce((sum, term) => sum + weightOf(term), nearness)
       const solved = post.acceptedCommentId ? 1 : 0
       const score = solved ? likeness * SOLVED_FACTOR : likeness
-      found.set(post.seq, { seq: post.seq, solved, score })
+      found.set(post.seq, { id: post.id, seq: post.seq, solved, score })
     }
     if (found.size >= NEWEST.limit) break
   }
@@ -58,7 +58,7 @@ export async function findSimilarQuestions(
     .sort((a, b) => b.score - a.score || b.seq - a.seq)
     .slice(0, MAX_SHOWN)
     .sort((a, b) => b.solved - a.solved)
-    .map(({ seq }) => seq)
+    .map(({ id }) => id)
 }
 
 function keyTerms(title: string, places: PlaceNames): Term[] {
