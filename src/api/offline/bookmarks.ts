@@ -10,7 +10,7 @@ import { bookmarksKey, commentsKey, postKey } from '../postCache'
 import { postsIn } from '../postShapes'
 import { queryClient } from '../queryClient'
 import { serverUrl } from '../serverUrl'
-import { currentUser } from '../session'
+import { currentUser, viewerId } from '../session'
 import { photoPath, photoUrls, showSavedPhotos } from './photos'
 import {
   dropBookmark,
@@ -19,7 +19,7 @@ import {
   removeFiles,
   savedVersions,
 } from './savedBookmarks'
-import { writeEntry } from './store'
+import { fixedKey, writeEntry } from './store'
 import { trimStore, withRoom } from './trim'
 
 const MAX_PAGES = 20
@@ -62,22 +62,25 @@ async function savePhotos(post: PostDetail) {
 
 /** Text first, so that a connection that drops halfway still leaves something to read. */
 async function save(postId: string) {
-  const [detailKey, threadKey] = [postKey(postId), commentsKey(postId)]
+  const owner = viewerId.value
+  const [detailKey, threadKey] = [fixedKey(postKey(postId)), fixedKey(commentsKey(postId))]
   const post = await api.get<PostDetail | HiddenPost>(`/posts/${postId}`)
   if (!('title' in post) || !post.bookmarked) return
   await recordVersion(postId, null)
   await withRoom(() => writeEntry(detailKey, post))
   const comments = await withLaterPages<CommentPage>(`/posts/${postId}/comments`, post.comments)
   if (comments.pages.length > 1) await withRoom(() => writeEntry(threadKey, comments))
+  if (owner !== viewerId.value) return
   await savePhotos(post).finally(() => showSavedPhotos(post))
   await recordVersion(postId, versionOf(post))
 }
 
 async function saveList() {
+  const queryKey = fixedKey(bookmarksKey())
   const list = await withLaterPages('/me/bookmarks', await api.get<Page<Post>>('/me/bookmarks'))
-  await withRoom(() => writeEntry(bookmarksKey(), list))
+  await withRoom(() => writeEntry(queryKey, list))
   // A screen that has the list open keeps it current itself; a closed one must read the new file.
-  queryClient.removeQueries({ queryKey: bookmarksKey(), type: 'inactive' })
+  queryClient.removeQueries({ queryKey, type: 'inactive' })
   return { posts: postsIn(list), isWhole: !list.pages.at(-1)?.nextCursor }
 }
 

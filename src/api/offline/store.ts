@@ -18,10 +18,11 @@ const FORMAT = 1
 export const folderOf = (owner: string) => `offline/${owner}`
 export const entryFolder = (owner: string) => `${folderOf(owner)}/queries`
 
-const resolve = (key: QueryKey) => key.map((part) => toValue(part))
+/** The key as it is now, which no longer follows sign-in and sign-out. */
+export const fixedKey = (key: QueryKey) => key.map((part) => toValue(part))
 
 export function entryPath(key: QueryKey): string {
-  const [owner, ...parts] = resolve(key)
+  const [owner, ...parts] = fixedKey(key)
   const name = hashKey(parts)
     .match(/[\w-]+/g)
     ?.join('_')
@@ -39,7 +40,7 @@ async function readFile<Data>(path: string): Promise<Entry<Data> | undefined> {
 
 /** Gives nothing for a file that is missing, corrupt or from another version. */
 export async function readEntry<Data>(key: QueryKey): Promise<Entry<Data> | undefined> {
-  const hash = hashKey(resolve(key))
+  const hash = hashKey(fixedKey(key))
   const entry = await readFile<Data>(entryPath(key))
   return entry && hashKey(entry.key) === hash ? entry : undefined
 }
@@ -53,7 +54,7 @@ export async function readViewerEntries(): Promise<Entry[]> {
 
 /** Rejects when the device is full. */
 export async function writeEntry(liveKey: QueryKey, data: unknown, updatedAt = Date.now()) {
-  const key = resolve(liveKey)
+  const key = fixedKey(liveKey)
   if (key[0] !== SHARED && key[0] !== viewerId.value) return
   const entry: Entry = { format: FORMAT, key, updatedAt, data }
   await files.writeText(entryPath(key), JSON.stringify(entry))

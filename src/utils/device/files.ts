@@ -1,4 +1,5 @@
 import { Capacitor } from '@capacitor/core'
+import { takeTurns } from '#contract/turns'
 import { isNative } from './platform'
 
 export interface StoredFile {
@@ -14,14 +15,8 @@ async function open(path: string) {
   return { Filesystem, at: { path, directory: Directory.LibraryNoCloud }, utf8: Encoding.UTF8 }
 }
 
-let lastChange: Promise<unknown> = Promise.resolve()
-
 /** Two writes that create the same folder at once fail, and a removal must follow earlier writes. */
-function inOrder(change: () => Promise<unknown>): Promise<void> {
-  const done = lastChange.then(change)
-  lastChange = done.catch(() => undefined)
-  return done.then(() => undefined)
-}
+const inOrder = takeTurns()
 
 function toBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
