@@ -17,6 +17,9 @@
     <script type="module" src="/src/main.ts"></script>
   </head>
   <body>
-    <div id="app"></div>
+    <div id="app">
+      <!-- Shown while the app downloads, which also has the browser load the fonts meanwhile. -->
+      <p class="launch"><b>여행 커뮤니티</b> Travel Community</p>
+    </div>
   </body>
 </html>

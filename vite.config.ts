@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url'
 import vue from '@vitejs/plugin-vue'
 import { defineConfig } from 'vite'
 import { firstVisitChunks } from './scripts/vite/chunks.ts'
+import { compileEarly } from './scripts/vite/compileEarly.ts'
 import { headStart } from './scripts/vite/headStart.ts'
 import { inlineIcons } from './scripts/vite/inlineIcons.ts'
 import { installableApp } from './scripts/vite/installableApp.ts'
@@ -10,7 +11,14 @@ import { pictures } from './scripts/vite/pictures.ts'
 const DEV_SERVER = 'http://127.0.0.1:3000'
 
 export default defineConfig({
-  plugins: [vue(), inlineIcons(), pictures(), headStart(), installableApp()],
+  plugins: [
+    vue({ template: { compilerOptions: { isCustomElement: (tag) => tag.startsWith('ion-') } } }),
+    inlineIcons(),
+    pictures(),
+    headStart(),
+    compileEarly(),
+    installableApp(),
+  ],
   cacheDir: '.cache/vite',
   resolve: {
     alias: {
@@ -24,7 +32,7 @@ export default defineConfig({
     __VUE_I18N_LEGACY_API__: false,
     __INTLIFY_PROD_DEVTOOLS__: false,
   },
-  server: { proxy: { '/api': DEV_SERVER, '/media': DEV_SERVER } },
+  server: { proxy: { '/api': DEV_SERVER, '/media': DEV_SERVER, '/flags': DEV_SERVER } },
   build: {
     outDir: 'dist/app',
     reportCompressedSize: false,

@@ -4,6 +4,7 @@ import { normalizePath, type Rolldown } from 'vite'
 type Graph = Pick<Rolldown.ChunkingContext, 'getModuleInfo'>
 
 const OVERLAY_ENTRY = /ion-(modal|alert|action-sheet)\.js$/
+const REFRESHER = /ion-refresher(-content)?\.js$/
 
 /** The files, and all that they import statically. */
 function importsOf(files: string[], graph: Graph) {
@@ -27,7 +28,7 @@ export function firstVisitChunks(): Rolldown.CodeSplittingOptions {
   function name(id: string, graph: Graph) {
     atStart ??= importsOf(['index.html'], graph)
     whenIdle ??= importsOf(['src/views/PostDetailView.vue', 'src/api/offline/upkeep.ts'], graph)
-    if (isOverlay(id, graph)) return null
+    if (isOverlay(id, graph) || REFRESHER.test(id)) return null
     if (atStart.has(id)) return 'app'
     if (whenIdle.has(id)) return 'post'
     return id.includes('@capacitor/filesystem') ? 'files' : null

@@ -1,5 +1,5 @@
 // A script of its own that the page runs before the app has loaded, so it imports nothing.
-// It serves only a guest's Home under All countries; other visits start from the offline store.
+// The request serves only a guest's Home under All countries; other visits start from the offline store.
 
 declare global {
   interface Window {
@@ -16,5 +16,8 @@ if (isHome && isNewcomer && isServedByApi) {
     .then((response) => (response.ok ? response.json() : undefined))
     .catch(() => undefined)
 }
+
+// A page's first formatter loads the locale data, which is slow. Now the page has time to spare.
+new Intl.RelativeTimeFormat('ko').format(-1, 'day')
 
 export {}

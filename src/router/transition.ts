@@ -1,7 +1,24 @@
-import { iosTransitionAnimation, type AnimationBuilder } from '@ionic/vue'
+import { createAnimation, type AnimationBuilder, type TransitionOptions } from '@ionic/vue'
 
 const DURATION_MS = 340
+const EASING = 'cubic-bezier(0.32, 0.72, 0, 1)'
 
-/** Ionic's slide, without the long tail during which the new screen is already in place. */
-export const slide: AnimationBuilder = (outlet, options) =>
-  iosTransitionAnimation(outlet, options).duration(DURATION_MS)
+const move = (page: HTMLElement | undefined, from: string, to: string) =>
+  createAnimation()
+    .addElement(page ?? [])
+    .fromTo('transform', `translateX(${from})`, `translateX(${to})`)
+
+/** Moves whole screens. Ionic's own slide moves their parts, each of which must be painted anew. */
+export const slide: AnimationBuilder = (_, options: TransitionOptions) => {
+  const { enteringEl, leavingEl, direction } = options
+  const moves =
+    direction === 'back'
+      ? [move(enteringEl, '-30%', '0'), move(leavingEl, '0', '100%')]
+      : [move(enteringEl, '99%', '0'), move(leavingEl, '0', '-30%')]
+  return createAnimation()
+    .addElement(enteringEl)
+    .beforeRemoveClass('ion-page-invisible')
+    .duration(DURATION_MS)
+    .easing(EASING)
+    .addAnimation(moves)
+}
