@@ -97,3 +97,32 @@ test('a screen whose code cannot be fetched says so, and opens once the connecti
   await page.getByRole('link', { name: 'Search' }).click()
   await expect(page.getByRole('searchbox')).toBeVisible()
 })
+
+test('signing out in one tab signs Mina out of her other tab', async ({ page, server }) => {
+  await signIn(page, await server.member('Mina'), '/my')
+  const otherTab = await page.context().newPage()
+  await otherTab.goto('/my/bookmarks')
+  await expect(otherTab.getByRole('heading', { level: 1 })).toHaveText('Bookmarks')
+
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click()
+  await expect(otherTab).toHaveURL('/sign-in?next=/my/bookmarks')
+})
+
+test('a chosen city takes the new name that an operator gives it', async ({ page, server }) => {
+  const olive = await server.operator()
+  const city = await olive.post('/cities', {
+    countryCode: 'JP',
+    nameKo: '아오시마',
+    nameEn: 'Aoshma',
+  })
+  await page.goto('/boards')
+  await page.getByRole('button', { name: 'Japan', exact: true }).click()
+  await page.getByRole('button', { name: 'Aoshma' }).click()
+  await openTab(page, 'Home')
+
+  await olive.patch(`/cities/${city.id}`, { nameKo: '아오시마', nameEn: 'Aoshima' })
+  await page.reload()
+  await expect(page.getByRole('heading', { name: /^Aoshima/ })).toBeVisible()
+  await expect(page.getByText('Aoshma')).toHaveCount(0)
+})

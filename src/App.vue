@@ -1,9 +1,12 @@
 <script setup lang="ts">
 import { IonApp, IonRouterOutlet } from '@ionic/vue'
 import { watchEffect } from 'vue'
+import { followCityName } from '@/api/scope'
 import { wipeCount } from '@/api/session'
 import { language } from '@/utils/i18n'
 import { common } from '@/utils/i18n/messages/common'
+
+followCityName()
 
 watchEffect(() => {
   document.documentElement.lang = language.value
@@ -17,3 +20,29 @@ watchEffect(() => {
     <IonRouterOutlet :key="wipeCount" />
   </IonApp>
 </template>
+
+<style lang="scss">
+.launch {
+  display: grid;
+  height: 100vh;
+  background: var(--color-ground);
+  color: var(--color-muted);
+  place-content: center;
+  text-align: center;
+
+  b {
+    color: var(--color-accent);
+    font-size: 1.5rem;
+  }
+}
+
+ion-app > ion-router-outlet {
+  overflow: clip;
+}
+
+// Each screen is a layer of its own, so sliding it paints nothing. Its edge shows as it slides.
+ion-app > ion-router-outlet > .ion-page {
+  box-shadow: 0 0 16px rgb(0 0 0 / 20%);
+  will-change: transform;
+}
+</style>

@@ -6,7 +6,7 @@ import { refreshProfile } from '@/api/me'
 import { startOfflineStore } from '@/api/offline/start'
 import { queryClient } from '@/api/queryClient'
 import { restoreScope } from '@/api/scope'
-import { restoreSession } from '@/api/session'
+import { followOtherTabs, restoreSession } from '@/api/session'
 import { createAppRouter } from '@/router'
 import { manageScreenCode } from '@/router/screenCode'
 import { startDeviceIntegration } from '@/router/startDeviceIntegration'
@@ -16,6 +16,7 @@ import App from './App.vue'
 
 async function start() {
   await Promise.all([restoreSession(), restoreScope(), restoreLanguage()])
+  followOtherTabs()
   startOfflineStore()
 
   const router = createAppRouter()

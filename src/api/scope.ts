@@ -1,8 +1,8 @@
-import { shallowReadonly, shallowRef } from 'vue'
+import { shallowReadonly, shallowRef, watch } from 'vue'
 import type { CityName } from '#contract/schemas/places'
 import { preferences } from '@/utils/device/preferences'
 import { placeName } from '@/utils/format/names'
-import { countryName, findCountry } from './places'
+import { countryName, findCountry, useCities } from './places'
 
 /** All countries (no code), a country, or one of its cities. */
 export interface Place {
@@ -25,6 +25,15 @@ export async function restoreScope(): Promise<void> {
 export function setScope(place: Place): void {
   scope.value = place
   void Promise.allSettled([preferences.set(KEY, place)])
+}
+
+/** The scope holds its city's name, to show it offline; an operator may since have renamed it. */
+export function followCityName(): void {
+  const { data: cities } = useCities(() => (scope.value.city ? scope.value.countryCode : null))
+  watch(cities, () => {
+    const city = cities.value?.find(({ id }) => id === scope.value.city?.id)
+    if (city) setScope({ countryCode: city.countryCode, city })
+  })
 }
 
 export function scopeName({ countryCode, city }: Place): string {

@@ -12,7 +12,7 @@ interface StoredSession {
 type WipeHook = (userId: string) => unknown
 
 const KEY = 'session'
-export const GUEST = 'guest'
+const GUEST = 'guest'
 
 const stored = shallowRef<StoredSession | null>(null)
 const wipes = ref(0)
@@ -36,7 +36,17 @@ export function onWipe(hook: WipeHook): void {
 
 export async function restoreSession(): Promise<void> {
   const session = await secureStorage.get<Partial<StoredSession>>(KEY)
-  if (session?.user?.id) stored.value = { token: session.token ?? null, user: session.user }
+  stored.value = session?.user?.id ? { token: session.token ?? null, user: session.user } : null
+}
+
+/** A browser's tabs share one session. A tab whose account has left in another starts afresh. */
+export function followOtherTabs(): void {
+  async function follow() {
+    const before = stored.value?.user.id
+    await restoreSession()
+    if (before && before !== stored.value?.user.id) location.reload()
+  }
+  addEventListener('storage', ({ key }) => key === KEY && void follow())
 }
 
 export async function startSession({ token, user }: Session): Promise<void> {

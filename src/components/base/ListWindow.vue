@@ -11,7 +11,7 @@ useIntersectionObserver(
   block,
   (entries) => {
     const entry = entries.at(-1)
-    // A screen that is covered by another has no size, and must keep its rows for the way back.
+    // A screen that is covered by another reports no size, and must keep its rows for the way back.
     if (!entry?.boundingClientRect.width) return
     heightWhileAway.value = entry.isIntersecting ? undefined : entry.boundingClientRect.height
   },
