@@ -51,13 +51,11 @@ export async function signIn(page, member, next = '/home') {
 export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme })
-    await page.evaluate(() =>
-      Promise.allSettled(
-        document
-          .getAnimations()
-          .filter((animation) => animation.effect.getComputedTiming().endTime !== Infinity)
-          .map((animation) => animation.finished),
-      ),
+    await page.waitForFunction(() =>
+      document
+        .getAnimations()
+        .filter((animation) => animation.effect.getComputedTiming().endTime !== Infinity)
+        .every(({ playState }) => playState !== 'running'),
     )
     // Ionic's transitions run inside shadow roots, where a half-faded text fails the contrast rule.
     await expect(async () => {
