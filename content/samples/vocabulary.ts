@@ -1,5 +1,3 @@
-import type { Translated } from '#contract/languages'
-
 /** The parts from which any number of sample posts is put together. Written by a model. */
 interface Vocabulary {
   /** Marks every sample member and post as such. */
@@ -16,7 +14,7 @@ interface Vocabulary {
 
 const words = (list: string) => list.split(', ')
 
-export const VOCABULARY: Translated<Vocabulary> = {
+export const VOCABULARY: Record<'ko' | 'en', Vocabulary> = {
   ko: {
     memberLabel: '샘플',
     postLabel: '(샘플 글입니다)',
