@@ -45,4 +45,13 @@ ion-app > ion-router-outlet > .ion-page {
   box-shadow: 0 0 16px rgb(0 0 0 / 20%);
   will-change: transform;
 }
+
+// Ionic's `display: none` throws a covered screen's layout away, and Back would wait for a new one.
+@supports (content-visibility: hidden) {
+  ion-router-outlet > .ion-page.ion-page-hidden {
+    display: flex !important;
+    visibility: hidden;
+    content-visibility: hidden;
+  }
+}
 </style>
