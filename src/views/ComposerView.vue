@@ -1,11 +1,10 @@
 <script setup lang="ts">
-import { useIonRouter } from '@ionic/vue'
+import { onIonViewWillEnter, onIonViewWillLeave, useIonRouter } from '@ionic/vue'
 import { computed, ref, useTemplateRef } from 'vue'
 import { useRoute } from 'vue-router'
 import AppButton from '@/components/base/AppButton.vue'
 import AppPage from '@/components/base/AppPage.vue'
 import { showToast } from '@/components/base/feedback'
-import { useIsInView } from '@/components/base/useIsInView'
 import ComposerForm from '@/components/composer/ComposerForm.vue'
 import EditablePost from '@/components/composer/EditablePost.vue'
 import type { ComposerSubject } from '@/components/composer/useComposer'
@@ -18,9 +17,13 @@ import { routeTo } from '@/utils/routes'
 const { id = undefined } = defineProps<{ id?: string }>()
 
 const router = useIonRouter()
-const isInView = useIsInView()
 const formKey = ref(0)
 const form = useTemplateRef('form')
+
+// A resumed draft can be posted while the screen is still sliding in, which counts as being here.
+let hasLeft = false
+onIonViewWillEnter(() => (hasLeft = false))
+onIonViewWillLeave(() => (hasLeft = true))
 
 const { query } = useRoute()
 const newPost = {
@@ -35,7 +38,7 @@ function showSaved(postId: string) {
   if (!id) void askForPushAfterFirstPost()
 
   // On a slow connection the writer may have moved on. They stay there, and come back to a new form.
-  if (!isInView.value) formKey.value++
+  if (hasLeft) formKey.value++
   else if (id && router.canGoBack()) router.back()
   else router.navigate(routeTo('post', { id: postId }), id ? 'back' : 'forward', 'replace')
 }

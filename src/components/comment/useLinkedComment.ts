@@ -1,7 +1,7 @@
+import { onIonViewDidEnter, onIonViewWillLeave } from '@ionic/vue'
 import { until } from '@vueuse/core'
-import { watch } from 'vue'
+import { ref, watch } from 'vue'
 import { useRoute } from 'vue-router'
-import { useIsInView } from '../base/useIsInView'
 
 interface Thread {
   /** A stored copy may lack the linked comment, or still have one that has been deleted. */
@@ -16,7 +16,9 @@ interface Thread {
  */
 export function useLinkedComment(postId: string, thread: Thread) {
   const route = useRoute()
-  const isInView = useIsInView()
+  const isInView = ref(false)
+  onIonViewDidEnter(() => (isInView.value = true))
+  onIonViewWillLeave(() => (isInView.value = false))
 
   let followedId: string | undefined
   watch(

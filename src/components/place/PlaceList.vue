@@ -79,4 +79,9 @@ h2 {
   border-top: var(--hairline);
   font-weight: 600;
 }
+
+section:first-child h2 {
+  margin-top: 0;
+  border-top: 0;
+}
 </style>
