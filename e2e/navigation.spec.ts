@@ -1,4 +1,4 @@
-import { goBack, openTab, rowTitles, screen } from './support/boards'
+import { goBack, openTab, row, rowTitles, screen } from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
 /** Ends the browser's session on the server alone, as its expiry does. */
@@ -125,4 +125,35 @@ test('a chosen city takes the new name that an operator gives it', async ({ page
   await page.reload()
   await expect(page.getByRole('heading', { name: /^Aoshima/ })).toBeVisible()
   await expect(page.getByText('Aoshma')).toHaveCount(0)
+})
+
+test('a swipe from the edge goes back, and a short one leaves the post open', async ({
+  page,
+  server,
+}) => {
+  await (await server.member('Mina')).ask({ title: 'Rail pass' })
+  await page.goto('/boards')
+  await row(page, 'Rail pass').click()
+  const title = page.getByRole('heading', { name: 'Rail pass' })
+  const board = page.getByRole('heading', { name: 'Boards', includeHidden: true })
+
+  async function swipeThrough(...stops: number[]) {
+    await expect(board).toBeHidden()
+    await title.hover()
+    await page.mouse.move(5, 400)
+    await page.mouse.down()
+    for (const x of stops) {
+      await page.mouse.move(x, 400, { steps: 10 })
+      await expect(board).toBeVisible()
+    }
+    await page.mouse.up()
+  }
+
+  await swipeThrough(150, 30)
+  await expect(board).toBeHidden()
+  await expect(title).toBeInViewport({ ratio: 1 })
+
+  await swipeThrough(150, 350)
+  await expect(page).toHaveURL('/boards')
+  await expect(row(page, 'Rail pass')).toBeInViewport({ ratio: 1 })
 })
