@@ -2,6 +2,7 @@ import type { Command } from 'commander'
 import { AlgoliaError } from '#server/features/search/algoliaIndex'
 import { rebuildAlgoliaIndex } from '#server/features/search/algoliaSync'
 import { rebuildSearchIndex } from '#server/features/search/indexing'
+import { dialectOf } from '#server/platform/database/dialectOf'
 import { CommandError } from '#server/platform/errors'
 import type { Platform } from '#server/platform/platform'
 import { withPlatform } from './withPlatform'
@@ -17,7 +18,7 @@ export function addReindexCommand(program: Command) {
 }
 
 async function reindex(platform: Platform) {
-  const pauseMs = platform.dialect === 'sqlite' ? SQLITE_PAUSE_MS : 0
+  const pauseMs = dialectOf(platform.db) === 'sqlite' ? SQLITE_PAUSE_MS : 0
   const count = await rebuildSearchIndex(platform, { pauseMs })
   console.log(`Rebuilt the built-in index. Searchable posts: ${count}`)
   if (!platform.config.algolia) return

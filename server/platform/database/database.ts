@@ -10,7 +10,6 @@ import type { Tables } from './tables'
 export type Db = Kysely<Tables>
 
 export interface Database {
-  dialect: 'sqlite' | 'postgres'
   db: Db
   /**
    * Runs `work` in a transaction and resolves once that is on disk. `work` may be run again after

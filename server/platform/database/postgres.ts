@@ -28,7 +28,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
       }
     }
   }
-  return { dialect: 'postgres', db, write }
+  return { db, write }
 }
 
 class IdentityDialect extends PostgresDialect {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import type { Database, Db } from './database'
+import { dialectOf } from './dialectOf'
 
 interface Checkpoint {
   busy: number
@@ -11,8 +12,8 @@ interface Checkpoint {
  * Clears the copies of erased rows that SQLite keeps in its log. Gives false while a reader, such as
  * a backup, still needs them. PostgreSQL's autovacuum does the like in its own time.
  */
-export async function scrubErasedRows({ dialect, db }: Database): Promise<boolean> {
-  if (dialect !== 'sqlite') return true
+export async function scrubErasedRows({ db }: Database): Promise<boolean> {
+  if (dialectOf(db) !== 'sqlite') return true
   // Truncating waits for readers and holds up the whole process, so first see whether there are any.
   return (await checkpoint(db, 'passive')) && checkpoint(db, 'truncate')
 }

@@ -19,7 +19,7 @@ export function openSqlite(file: string): Database {
   connection.pragma('secure_delete = ON')
   const dialect = new PortableSqliteDialect({ database: withStatementCache(connection) })
   const db = new Kysely<Tables>({ dialect })
-  return { dialect: 'sqlite', db, write: groupCommits(db) }
+  return { db, write: groupCommits(db) }
 }
 
 /** Version 13 crashes on Node 20 and version 12 on recent Node 24, so both are installed. */
