@@ -79,9 +79,11 @@ test('My shows a new role or a suspension without another sign-in', async ({ pag
   await openTab(page, 'My')
   await expect(page.getByText('Your account is suspended')).toBeVisible()
 
+  await olive.delete(`/operator/suspensions/${mina.id}`)
   await server.run('operator', 'grant', 'Mina')
   await page.reload()
   await expect(link(page, 'Operator')).toBeVisible()
+  await expect(page.getByText('Your account is suspended')).toBeHidden()
 })
 
 test('signing out ends the token on the server, and works offline too', async ({
