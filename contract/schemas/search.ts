@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { TEXT_LIMITS } from '../limits'
-import { CountryCode, Id, line, pageOf, PageQuery, unlessBlank } from './common'
+import { CountryCode, line, pageOf, PageQuery, unlessBlank } from './common'
 import { BoardQuery, Post } from './posts'
 
 const SearchText = line(TEXT_LIMITS.searchQuery).default('')
@@ -18,9 +18,6 @@ export type SearchPage = z.infer<typeof SearchPage>
 
 export const SimilarQuery = z.object({
   title: SearchText,
-  country: unlessBlank(CountryCode.optional()).describe(
-    'Questions about this country are preferred',
-  ),
-  except: unlessBlank(Id.optional()).describe('The post that is being edited'),
+  country: unlessBlank(CountryCode.optional()).describe('Only questions about this country'),
 })
 export type SimilarQuery = z.infer<typeof SimilarQuery>

@@ -56,7 +56,7 @@ export const selectTexts = matchQuery((matches) => matches.select(SEARCHABLE))
 
 export const selectQuestions = matchQuery((matches) =>
   matches
-    .select([...SEARCHABLE, 'posts.id', 'posts.countryCode', 'posts.acceptedCommentId'])
+    .select([...SEARCHABLE, 'posts.id', 'posts.acceptedCommentId'])
     .where('posts.feed', '<>', 'articles'),
 )
 

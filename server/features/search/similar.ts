@@ -7,14 +7,14 @@ import { toEntry, wordsOf } from './entries'
 import { loadPlaceNames, type PlaceNames } from './placeNames'
 import { selectQuestions } from './queries'
 import { anywhere, hasAnywhere, type Term } from './terms'
-import { allOf, anyOf, type TokenQuery } from './tokens'
+import { allOf, anyOf, boardToken, type TokenQuery } from './tokens'
 
 const MAX_SHOWN = 3
 const MAX_TERMS = 5
 const NEWEST = { before: MAX_SEQ, limit: 50 }
 
 /** A shared place says less about a question than a shared subject does. */
-const WEIGHT = { subject: 1, place: 0.25, sameCountry: 0.2 }
+const WEIGHT = { subject: 1, place: 0.25 }
 const SOLVED_FACTOR = 2
 
 /** Words that any question may hold, whatever it is about. */
@@ -33,20 +33,20 @@ const FILLERS = new Set(
 export async function findSimilarQuestions(
   platform: Platform,
   viewer: Viewer,
-  { title, country, except }: SimilarQuery,
+  { title, country }: SimilarQuery,
 ): Promise<string[]> {
   const places = await loadPlaceNames(platform)
   const terms = keyTerms(title, places)
   const weightOf = (term: Term) => (places.has(term[0].text) ? WEIGHT.place : WEIGHT.subject)
   const found = new Map<number, { id: string; seq: number; solved: number; score: number }>()
 
-  for (const tokens of narrowestFirst(terms.map(anywhere))) {
+  for (const words of narrowestFirst(terms.map(anywhere))) {
+    const tokens = country ? allOf([words, boardToken(country)]) : words
     for (const post of await selectQuestions({ db: platform.db, viewer }, tokens, NEWEST)) {
       const entry = toEntry(post)
       const shared = terms.filter((term) => hasAnywhere(entry, term))
-      if (shared.length === 0 || post.id === except) continue
-      const nearness = post.countryCode === country ? WEIGHT.sameCountry : 0
-      const likeness = shared.reduce((sum, term) => sum + weightOf(term), nearness)
+      if (shared.length === 0) continue
+      const likeness = shared.reduce((sum, term) => sum + weightOf(term), 0)
       const solved = post.acceptedCommentId ? 1 : 0
       const score = solved ? likeness * SOLVED_FACTOR : likeness
       found.set(post.seq, { id: post.id, seq: post.seq, solved, score })
