@@ -38,6 +38,10 @@ export class PlaceNames {
     return this.has(word) ? word : stemOf(word)
   }
 
+  countriesOf(name: string): string[] {
+    return (this.placesByName.get(name) ?? []).map(({ countryCode }) => countryCode)
+  }
+
   /** One term for each word, or for each run of words that names a place, such as `nha trang`. */
   toTerms(words: string[]): Term[] {
     if (words.length === 0) return []

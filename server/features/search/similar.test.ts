@@ -42,13 +42,14 @@ test('a question on the same subject comes before newer ones on the same city', 
   expect(await similar('오사카 환전')).toEqual(['환전 수수료', '오사카 숙소', '오사카 날씨'])
 })
 
-test('once she has chosen a country, questions about others are left out', async () => {
+test('once she has chosen a country or named a place, questions about others are left out', async () => {
   const { similar } = await startWithTitles([
     { title: '동 환전', countryCode: 'VN' },
     { title: '엔 환전', countryCode: 'JP' },
   ])
 
   expect(await similar('환전 수수료', { country: 'VN' })).toEqual(['동 환전'])
+  expect(await similar('다낭에서 환전')).toEqual(['동 환전'])
   expect(await similar('환전 수수료')).toEqual(['엔 환전', '동 환전'])
 })
 

@@ -38,10 +38,11 @@ export async function findSimilarQuestions(
   const places = await loadPlaceNames(platform)
   const terms = keyTerms(title, places)
   const weightOf = (term: Term) => (places.has(term[0].text) ? WEIGHT.place : WEIGHT.subject)
+  const countries = country ? [country] : terms.flatMap(([{ text }]) => places.countriesOf(text))
   const found = new Map<number, { id: string; seq: number; solved: number; score: number }>()
 
   for (const words of narrowestFirst(terms.map(anywhere))) {
-    const tokens = country ? allOf([words, boardToken(country)]) : words
+    const tokens = countries.length > 0 ? allOf([words, anyOf(countries.map(boardToken))]) : words
     for (const post of await selectQuestions({ db: platform.db, viewer }, tokens, NEWEST)) {
       const entry = toEntry(post)
       const shared = terms.filter((term) => hasAnywhere(entry, term))
