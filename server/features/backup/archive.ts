@@ -1,5 +1,6 @@
-import { createReadStream } from 'node:fs'
+import { createReadStream, createWriteStream } from 'node:fs'
 import { open, rename, rm } from 'node:fs/promises'
+import { devNull } from 'node:os'
 import { Readable } from 'node:stream'
 import { json } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
@@ -56,36 +57,32 @@ async function addEntries(tar: Pack, { parts, ...manifest }: Snapshot) {
 }
 
 export async function readArchive(file: string): Promise<Snapshot> {
-  const damaged = (cause: unknown) =>
-    new CommandError(
-      `${file} cannot be read as a backup, so nothing was restored: ${(cause as Error).message}`,
+  const { manifest, entries } = await openArchive(file).catch((cause: Error) => {
+    throw new CommandError(
+      `${file} cannot be read as a backup, so nothing was restored: ${cause.message}`,
     )
-  const tar = extract()
-  // A failure also ends the entries, where it is reported.
-  pipeline(createReadStream(file), createGunzip(), tar).catch(() => undefined)
-  const entries = tar[Symbol.asyncIterator]()
-
-  async function* parts() {
-    try {
-      for await (const entry of { [Symbol.asyncIterator]: () => entries }) yield await toPart(entry)
-    } catch (error) {
-      throw damaged(error)
-    }
-  }
-
-  const manifest = await readManifest(entries).catch((error: unknown) =>
-    Promise.reject(damaged(error)),
-  )
+  })
   if (!isKnownFormat(manifest.format)) {
     throw new CommandError(`${file} was made by a newer release. Restore it with that release.`)
+  }
+
+  async function* parts() {
+    for await (const entry of { [Symbol.asyncIterator]: () => entries }) yield await toPart(entry)
   }
   return { ...manifest, parts: parts() }
 }
 
-async function readManifest(entries: AsyncIterator<Entry, undefined>) {
-  const { value: entry } = await entries.next()
-  if (entry?.header.name !== 'manifest.json') throw new Error('it has no manifest')
-  return Manifest.parse(await json(entry))
+async function openArchive(file: string) {
+  // The checksum comes last, so the file is read through once before any of it is used.
+  await pipeline(createReadStream(file), createGunzip(), createWriteStream(devNull))
+
+  const tar = extract()
+  // A failure also ends the entries, where it is reported.
+  pipeline(createReadStream(file), createGunzip(), tar).catch(() => undefined)
+  const entries: AsyncIterator<Entry, undefined> = tar[Symbol.asyncIterator]()
+  const { value: first } = await entries.next()
+  if (first?.header.name !== 'manifest.json') throw new Error('it has no manifest')
+  return { manifest: Manifest.parse(await json(first)), entries }
 }
 
 async function toPart(entry: Entry): Promise<Part> {
@@ -93,6 +90,6 @@ async function toPart(entry: Entry): Promise<Part> {
   const table = TABLE_ENTRY.exec(name)?.[1]
   if (table) return { table, rows: await json(entry) } as Part
   const key = FILE_ENTRY.exec(name)?.[1]
-  if (!key) throw new Error(`it holds ${name}`)
+  if (!key) throw new CommandError(`The backup holds ${name}, which is no part of one.`)
   return { key, content: { body: Readable.from(entry), size } }
 }
