@@ -10,7 +10,8 @@ interface IndexRow {
   tokens: string
 }
 
-const PAGES_PER_MERGE = 200
+/** Requests wait for a step, and this many take about 10 ms. */
+const PAGES_PER_MERGE = 50
 
 /** Where a common word fills its page; reading these costs about as much as asking GIN. */
 const RECENT_ROWS = 3000
@@ -28,7 +29,7 @@ interface Engine {
   /** Drops the entries of `seqs`, and writes `rows`. */
   replace: (trx: Db, seqs: number[], rows: IndexRow[]) => Promise<void>
   /** One short step towards a compact index. */
-  tidy: (trx: Db, step: number) => Promise<{ isDone: boolean }>
+  compact: (trx: Db, step: number) => Promise<{ isDone: boolean }>
 }
 
 const fts5: Engine = {
@@ -56,7 +57,7 @@ const fts5: Engine = {
       select value ->> 'rowid', value ->> 'tokens' from json_each(${rising})`.execute(trx)
   },
 
-  async tidy(trx, step) {
+  async compact(trx, step) {
     // A negative count starts merging everything, and would start over after each new post.
     const pages = step === 0 ? -PAGES_PER_MERGE : PAGES_PER_MERGE
     const changes = sql<{ count: number }>`select total_changes() as count`
@@ -93,7 +94,7 @@ const gin: Engine = {
       from json_to_recordset(${JSON.stringify(rows)}) as row(seq integer, tokens text)`.execute(trx)
   },
 
-  async tidy(trx) {
+  async compact(trx) {
     await sql`select gin_clean_pending_list('"searchIndex_tokens"')`.execute(trx)
     await sql`analyze "searchIndex"`.execute(trx)
     return { isDone: true }

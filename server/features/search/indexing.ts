@@ -35,9 +35,18 @@ export async function rebuildSearchIndex({ write }: Platform, { pauseMs = 0 } = 
     count += posts.filter(isPublic).length
     after = posts.at(-1)?.seq
   }
+  await compactSearchIndex(writeThenPause)
+  return count
+}
+
+/**
+ * Each post is added as a piece of its own, and a search must look in every piece. Left to itself,
+ * FTS5 keeps about twenty, which more than doubles the cost of asking it.
+ */
+export async function compactSearchIndex(write: Platform['write']): Promise<void> {
   for (let step = 0; ; step++) {
-    const { isDone } = await writeThenPause((trx) => engineOf(trx).tidy(trx, step))
-    if (isDone) return count
+    const { isDone } = await write((trx) => engineOf(trx).compact(trx, step))
+    if (isDone) return
   }
 }
 

@@ -11,6 +11,7 @@ import * as moderation from './migrations/007-moderation'
 import * as guides from './migrations/008-guides'
 import * as notifications from './migrations/009-notifications'
 import * as search from './migrations/010-search'
+import * as searchMerges from './migrations/011-search-merges'
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '008-guides': guides,
   '009-notifications': notifications,
   '010-search': search,
+  '011-search-merges': searchMerges,
 }
 
 const NAMES = Object.keys(MIGRATIONS)
