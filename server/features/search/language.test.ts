@@ -97,6 +97,16 @@ test('a place is found by any of its names, and not inside unrelated words', () 
     ['타이베이 야시장', 'Flying from Europe'],
   ))
 
+test('a place is found without the punctuation of its name', () =>
+  expectEachFound({
+    myanmar: '미얀마 비자',
+    xian: '시안 병마용',
+    'st lucia': '세인트루시아 신혼여행',
+    'trinidad and tobago': '트리니다드 토바고 카니발',
+    'timor leste': '동티모르 다이빙',
+    '워싱턴 DC': 'Museums in Washington DC',
+  }))
+
 test('a city that an operator adds is known by both names within a minute', async () => {
   const { search, platform, clock } = await startWithTitles(['도야마 설벽'])
   expect(await search('toyama')).toEqual([])

@@ -88,6 +88,15 @@ export class PlaceNames {
   }
 }
 
+/** People leave out a name's punctuation: Myanmar (Burma), Xi'an, St. Lucia, Trinidad & Tobago. */
+function waysToWrite(name: string): string[] {
+  const plain = name
+    .replace(/ ?\(.*\)|[.,'’]/g, '')
+    .replace(/ ?- ?/g, ' ')
+    .replace('&', 'and')
+  return plain === name ? [name] : [name, plain]
+}
+
 const loaded = new WeakMap<Platform, { at: number; names: PlaceNames }>()
 
 /** Operators add and rename cities, possibly in another process, so the names are read anew. */
@@ -102,7 +111,7 @@ export async function loadPlaceNames(platform: Platform): Promise<PlaceNames> {
   const names = new PlaceNames(
     [...countries, ...(await listCities(platform.db))].map((place) => ({
       countryCode: place.countryCode,
-      names: [place.nameKo, place.nameEn, ...place.aliases].map((name) => spell(name)),
+      names: [place.nameKo, place.nameEn, ...place.aliases].flatMap(waysToWrite).map(spell),
     })),
   )
   loaded.set(platform, { at: now, names })
