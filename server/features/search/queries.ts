@@ -36,11 +36,17 @@ function matchQuery<Row extends { seq: number }>(
   })
 
   return async ({ db, viewer }: Searcher, tokens: TokenQuery, { before, limit }: Window) => {
-    const values = { ...viewerValues(viewer), match: toMatchText(db, tokens) }
+    const match = toMatchText(db, tokens)
     const rows: Row[] = []
     for (const pass of engineOf(db).passes) {
-      const rest = { before: rows.at(-1)?.seq ?? before, limit: limit - rows.length }
-      if (rest.limit > 0) rows.push(...(await query.all(db, { ...values, ...rest }, pass)))
+      if (rows.length === limit) break
+      const values = {
+        match,
+        before: rows.at(-1)?.seq ?? before,
+        limit: limit - rows.length,
+        ...viewerValues(viewer),
+      }
+      rows.push(...(await query.all(db, values, pass)))
     }
     return rows
   }

@@ -80,7 +80,8 @@ function withoutEndings({ words, places }: Words): Term[] | undefined {
 async function withTypoCorrected({ words, places, searcher }: Words): Promise<Term[] | undefined> {
   const terms = places.toTerms(words.map((word) => places.stemOf(word)))
   const unknown: Term[] = []
-  for (const term of terms) {
+  // A place's name is spelled right, even if nobody has written about it.
+  for (const term of terms.filter(([{ text }]) => !places.has(text))) {
     const anyPost = { terms: [term], hashtags: [], scope: 'all' }
     const { next } = await findMatches(searcher, anyPost, { from: START, limit: 0 })
     if (!next && unknown.push(term) > 1) return undefined
@@ -88,8 +89,7 @@ async function withTypoCorrected({ words, places, searcher }: Words): Promise<Te
 
   const stem = unknown[0]?.[0].text
   const word = words.find((each) => places.stemOf(each) === stem)
-  // A place's name is spelled right, even if nobody has written about it.
-  if (!stem || !word || places.has(stem)) return undefined
+  if (!stem || !word) return undefined
   // What looks like an ending may be part of the word, as 도 is of 훗카이도.
   for (const suspect of new Set([word, stem])) {
     const corrections = await findCorrections(searcher, places, suspect)
