@@ -37,6 +37,17 @@ export const commentState = prepared((db, p: Params<{ id: string }>) =>
 
 export type CommentState = RowOf<typeof commentState>
 
+export const latestAnswer = prepared((db, p: Params<{ postSeq: number; askerId: string }>) =>
+  db
+    .selectFrom('comments')
+    .select('authorId')
+    .where('postSeq', '=', p.postSeq)
+    .where('authorId', '<>', p.askerId)
+    .where('status', '=', 'visible')
+    .orderBy('seq', 'desc')
+    .limit(1),
+)
+
 export async function updateCommentStatus(
   trx: Db,
   seq: number,

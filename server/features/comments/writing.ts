@@ -15,6 +15,7 @@ import {
   adjustCommentCounts,
   commentState,
   insertComment,
+  latestAnswer,
   updateAcceptedComment,
   updateCommentStatus,
   type CommentState,
@@ -59,7 +60,7 @@ export function createComment(
       await notifyOfComment(platform, trx, {
         post,
         comment: { ...comment, seq },
-        repliedToId: answered?.authorId ?? null,
+        repliedToId: await addresseeOf(trx, post, author, answered?.authorId),
       })
     })
     return found(await findComment(trx, author, savedId))
@@ -118,6 +119,14 @@ export async function changeCommentStatus(
   if (status === 'visible') await countComment(trx, post, comment.authorId, 1)
   if (comment.status === 'visible') await countComment(trx, post, comment.authorId, -1)
   if (post.acceptedCommentId === comment.id) await updateAcceptedComment(trx, post.seq, null)
+}
+
+/** An answered inquiry has left the top of the inbox, so a follow-up goes to whoever answered. */
+async function addresseeOf(trx: Db, post: LockedPost, author: Member, repliedToId?: string) {
+  if (repliedToId && repliedToId !== author.id) return repliedToId
+  if (post.feed !== 'inquiry' || post.authorId !== author.id) return null
+  const answer = await latestAnswer.first(trx, { postSeq: post.seq, askerId: author.id })
+  return answer?.authorId ?? null
 }
 
 function countComment(trx: Db, post: LockedPost, authorId: string, change: 1 | -1) {

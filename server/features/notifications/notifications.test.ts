@@ -60,6 +60,20 @@ test('an operator’s answer to an inquiry reaches Mina although she has blocked
   expect(await alertsOf(mina)).toMatchObject([{ kind: 'inquiry_answer', excerpt: '확인했어요' }])
 })
 
+test('Mina’s follow-up on an inquiry reaches the operator who answered last', async () => {
+  const { member, operator } = await startServer()
+  const [mina, olive, oscar] = [await member('Mina'), await operator(), await operator('Oscar')]
+  const inquiry = await mina.ask({ boardType: 'inquiry' })
+  await mina.comment(inquiry, '덧붙여요')
+  await olive.comment(inquiry, '확인할게요')
+  await oscar.comment(inquiry, '고쳤어요')
+
+  await mina.comment(inquiry, '아직 안 돼요')
+
+  expect(await alertsOf(oscar)).toMatchObject([{ kind: 'reply', excerpt: '아직 안 돼요' }])
+  expect(await alertsOf(olive)).toEqual([])
+})
+
 test('what is written while alerts are off leaves no entry when they are on again', async () => {
   const { members } = await startServer()
   const [mina, joon] = await members('Mina', 'Joon')
