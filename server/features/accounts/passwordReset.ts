@@ -19,11 +19,11 @@ const resetTicket = defineTicket<{ userId: string }>('password reset', HOUR)
 export const resetMailJob = defineJob<{ userId: string }>('mail a password-reset link')
 
 /** Answers alike whether or not the address has an account. */
-export function requestReset(platform: Platform, email: string, address: string): Promise<void> {
+export function requestReset(platform: Platform, email: string, network: string): Promise<void> {
   if (!platform.config.mail) throw new Refusal('mail_off')
   const identity = emailIdentity(email)
   return platform.write(async (trx) => {
-    await spendRateLimit(platform, trx, 'passwordAttempts', address)
+    await spendRateLimit(platform, trx, 'passwordAttempts', network)
     await spendRateLimit(platform, trx, 'passwordResets', identityHash(platform, identity))
     const account = await findIdentity(trx, identity)
     if (account) await resetMailJob.enqueue(trx, { userId: account.userId })
@@ -53,9 +53,9 @@ export function createResetLink(platform: Platform, email: string) {
 export async function resetPassword(
   platform: Platform,
   { token, password }: PasswordReset,
-  address: string,
+  network: string,
 ): Promise<Session> {
-  await platform.write((trx) => spendRateLimit(platform, trx, 'passwordAttempts', address))
+  await platform.write((trx) => spendRateLimit(platform, trx, 'passwordAttempts', network))
   const passwordHash = await hashPassword(password)
   return platform.write(async (trx) => {
     const ticket = await resetTicket.redeem(platform, trx, token)

@@ -13,10 +13,10 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password, { memoryCost: 19_456, timeCost: 2, parallelism: 1 })
 }
 
-export async function signUp(platform: Platform, input: SignUp, address: string): Promise<Session> {
+export async function signUp(platform: Platform, input: SignUp, network: string): Promise<Session> {
   requireAge(platform, input.birthYear)
   // Spent apart from the sign-up, so that asking which addresses are taken costs as much.
-  await platform.write((trx) => spendRateLimit(platform, trx, 'signUps', address))
+  await platform.write((trx) => spendRateLimit(platform, trx, 'signUps', network))
   const passwordHash = await hashPassword(input.password)
   return platform.write((trx) =>
     register(platform, trx, { ...emailIdentity(input.email), passwordHash }, input),
@@ -26,9 +26,9 @@ export async function signUp(platform: Platform, input: SignUp, address: string)
 export async function signIn(
   platform: Platform,
   { email, password }: SignIn,
-  address: string,
+  network: string,
 ): Promise<Session> {
-  await countAttempt(platform, email, address)
+  await countAttempt(platform, email, network)
   const passwordHash = (await findIdentity(platform.db, emailIdentity(email)))?.passwordHash
   if (!(await matches(passwordHash, password))) throw new Refusal('wrong_credentials')
   return platform.write(async (trx) => {

@@ -10,6 +10,7 @@ import {
 import { NoContent } from '#contract/schemas/common'
 import { endSession } from '#server/features/users/sessions'
 import { EVEN_IF_SUSPENDED, PUBLIC } from '#server/platform/http/access'
+import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { requestReset, resetPassword } from './passwordReset'
 import { signIn, signUp } from './passwords'
@@ -22,13 +23,13 @@ export const accountRoutes: Routes = (router, platform) => {
   router.post(
     '/auth/signup',
     { config: PUBLIC, schema: { summary: 'Signs up by e-mail', body: SignUp, response: session } },
-    ({ body, ip }) => signUp(platform, body, ip),
+    ({ body, ip }) => signUp(platform, body, networkOf(ip)),
   )
 
   router.post(
     '/auth/signin',
     { config: PUBLIC, schema: { summary: 'Signs in by e-mail', body: SignIn, response: session } },
-    ({ body, ip }) => signIn(platform, body, ip),
+    ({ body, ip }) => signIn(platform, body, networkOf(ip)),
   )
 
   router.post(
@@ -51,7 +52,7 @@ export const accountRoutes: Routes = (router, platform) => {
       },
     },
     async ({ body, ip }, reply) => {
-      await requestReset(platform, body.email, ip)
+      await requestReset(platform, body.email, networkOf(ip))
       return reply.code(204).send(null)
     },
   )
@@ -66,7 +67,7 @@ export const accountRoutes: Routes = (router, platform) => {
         response: session,
       },
     },
-    ({ body, ip }) => resetPassword(platform, body, ip),
+    ({ body, ip }) => resetPassword(platform, body, networkOf(ip)),
   )
 
   router.get(

@@ -106,3 +106,17 @@ test('thirty guests of one hotel sign up within the hour, and the next one waits
   server.clock.advance(HOUR)
   expect((await trySignUp(server, 'Mina')).status).toBe(200)
 })
+
+test('an IPv6 network shares one sign-up limit, however its devices change address', async () => {
+  const { guest } = await startServer({ RATE_LIMITS: 'on', TRUST_PROXY: 'true' })
+  const signUpFrom = async (address: string, nickname: string) => {
+    const forwarded = { 'x-forwarded-for': address }
+    return (await guest.attempt('POST', '/auth/signup', signUpForm(nickname), forwarded)).status
+  }
+  await Promise.all(
+    Array.from({ length: 30 }, (_, room) => signUpFrom(`2001:db8:0:1::${room}`, `Room${room}`)),
+  )
+
+  expect(await signUpFrom('2001:DB8:0:1:abcd::1', 'Mina')).toBe(429)
+  expect(await signUpFrom('2001:db8:0:2::1', 'Mina')).toBe(200)
+})

@@ -18,13 +18,13 @@ const hashOf = (platform: Platform, email: string) =>
 export async function countAttempt(
   platform: Platform,
   email: string,
-  address: string,
+  network: string,
 ): Promise<void> {
   const { config, clock, write } = platform
   if (!config.rateLimits) return
   const emailHash = hashOf(platform, email)
   await write(async (trx) => {
-    await spendRateLimit(platform, trx, 'passwordAttempts', address)
+    await spendRateLimit(platform, trx, 'passwordAttempts', network)
     const now = instant(clock)
     const { attempts, lastAt } = await trx
       .insertInto('signInAttempts')

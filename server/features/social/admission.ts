@@ -27,11 +27,11 @@ export function admit(platform: Platform, identity: NewIdentity): Promise<Social
 }
 
 /** A refusal, such as a taken nickname, leaves the ticket good for another try. */
-export function signUp(platform: Platform, form: SocialSignUp, address: string): Promise<Session> {
+export function signUp(platform: Platform, form: SocialSignUp, network: string): Promise<Session> {
   return platform.write(async (trx) => {
     const identity = await signUpTicket.redeem(platform, trx, form.signUpTicket)
     if (!identity) throw new Refusal('sign_in_expired')
-    await spendRateLimit(platform, trx, 'signUps', address)
+    await spendRateLimit(platform, trx, 'signUps', network)
     return register(platform, trx, identity, form)
   })
 }

@@ -38,12 +38,12 @@ const OUTCOMES = new Map([
 export async function beginApple(
   platform: Platform,
   { client }: AppleStart,
-  address: string,
+  network: string,
 ): Promise<AppleRequest> {
   const { bundleId, servicesId, redirectUri } = appleSettings(platform)
   const clientId = client === 'app' ? bundleId : servicesId
   return platform.write(async (trx) => {
-    await spendRateLimit(platform, trx, 'socialSignIns', address)
+    await spendRateLimit(platform, trx, 'socialSignIns', network)
     return { clientId, redirectUri, nonce: await nonceTicket.issue(platform, trx, { clientId }) }
   })
 }

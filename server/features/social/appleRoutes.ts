@@ -9,6 +9,7 @@ import {
 import { deleteAccount } from '#server/features/deletion/service'
 import { endAllSessions } from '#server/features/users/sessions'
 import { PUBLIC } from '#server/platform/http/access'
+import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { beginApple, completeApple, readAppleNotification } from './appleFlow'
 
@@ -23,7 +24,7 @@ export const appleRoutes: Routes = (router, platform) => {
         response: { 200: AppleRequest },
       },
     },
-    ({ body, ip }) => beginApple(platform, body, ip),
+    ({ body, ip }) => beginApple(platform, body, networkOf(ip)),
   )
 
   router.post(

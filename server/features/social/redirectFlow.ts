@@ -31,7 +31,7 @@ export function begin(
   platform: Platform,
   provider: RedirectProvider,
   { challenge, returnTo }: RedirectStart,
-  address: string,
+  network: string,
 ): Promise<string> {
   const isApp = returnTo === APP_RETURN_ADDRESS
   const wayBack = returnAddress(platform, isApp)
@@ -39,7 +39,7 @@ export function begin(
     if (returnTo !== wayBack) throw new Refusal('return_not_allowed')
     const visit = { provider, challenge, nonce: randomToken(), verifier: randomToken() }
     const secret = await platform.write(async (trx) => {
-      await spendRateLimit(platform, trx, 'socialSignIns', address)
+      await spendRateLimit(platform, trx, 'socialSignIns', network)
       return visitTicket.issue(platform, trx, visit)
     })
     return authorizationUrl(platform, visit, isApp ? APP_MARK + secret : secret)

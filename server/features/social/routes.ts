@@ -13,6 +13,7 @@ import { APP_RETURN_ADDRESS } from '#contract/social'
 import { createReader } from '#server/features/pages/reader'
 import { reopenAppPage } from '#server/features/pages/reopenAppPage'
 import { PUBLIC } from '#server/platform/http/access'
+import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { signUp } from './admission'
 import { begin, complete, exchange } from './redirectFlow'
@@ -41,7 +42,7 @@ export const socialRoutes: Routes = (router, platform) => {
       },
     },
     async ({ params, query, ip }, reply) =>
-      sendOnward(reply, await begin(platform, params.provider, query, ip)),
+      sendOnward(reply, await begin(platform, params.provider, query, networkOf(ip))),
   )
 
   router.get(
@@ -83,6 +84,6 @@ export const socialRoutes: Routes = (router, platform) => {
         response: { 200: Session },
       },
     },
-    ({ body, ip }) => signUp(platform, body, ip),
+    ({ body, ip }) => signUp(platform, body, networkOf(ip)),
   )
 }
