@@ -54,7 +54,7 @@ defineProps<{ title?: string; large?: boolean }>()
 }
 
 h1 {
-  font-size: min(var(--text-title), 7vw);
+  font-size: min(var(--text-title), 6vw);
 }
 
 .large,
