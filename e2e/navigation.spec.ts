@@ -1,10 +1,13 @@
 import { goBack, openTab, row, rowTitles, screen } from './support/boards'
 import { expect, expectAccessible, signIn, test } from './support/test'
 
-/** Ends the browser's session on the server alone, as its expiry does. */
-async function expireSession(page, server) {
+/** Ends the session on the server alone, while the app is closed and so cannot notice early. */
+async function reopenAfterExpiry(page, server) {
+  const address = page.url()
   const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('session')))
+  await page.goto('about:blank')
   await server.guest.post('/auth/signout', {}, { authorization: `Bearer ${token}` })
+  await page.goto(address)
 }
 
 test('a guest who wants to ask is led to sign-in, and Back returns to the board', async ({
@@ -38,9 +41,8 @@ test('with an expired session Mina still browses, and signs in only to write', a
   const mina = await server.member('Mina')
   await mina.ask({ title: 'Rail pass' })
   await signIn(page, mina, '/boards')
-  await expireSession(page, server)
 
-  await page.reload()
+  await reopenAfterExpiry(page, server)
   await expect(page.getByText('Your sign-in has expired.')).toBeVisible()
   await expect(rowTitles(page)).toHaveText(['Rail pass'])
   await expect(page).toHaveURL('/boards')
@@ -51,9 +53,8 @@ test('with an expired session Mina still browses, and signs in only to write', a
 
 test('a session that expires on a members’ screen leads to sign-in', async ({ page, server }) => {
   await signIn(page, await server.member('Mina'), '/my/bookmarks')
-  await expireSession(page, server)
 
-  await page.reload()
+  await reopenAfterExpiry(page, server)
   await expect(page).toHaveURL('/sign-in?next=/my/bookmarks')
 })
 
