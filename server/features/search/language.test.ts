@@ -119,6 +119,15 @@ test('a city that an operator adds is known by both names within a minute', asyn
   expect(await search('toyama')).toEqual(['도야마 설벽'])
 })
 
+test('a city whose other name is all in brackets is still found', async () => {
+  const { search, platform } = await startWithTitles(['도야마 설벽'])
+  await platform.write((trx) =>
+    addCity(trx, { countryCode: 'JP', nameKo: '도야마', nameEn: '(Toyama)' }),
+  )
+
+  expect(await search('도야마')).toEqual(['도야마 설벽'])
+})
+
 test('다낭 sent as separate jamo is found by typing it, and the other way round', async () => {
   const apart = '\u1103\u1161\u1102\u1161\u11bc'
   const { search } = await startWithTitles([

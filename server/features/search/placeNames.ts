@@ -1,4 +1,5 @@
 import { COUNTRIES } from '#content/places/countries'
+import { fold } from '#contract/search'
 import { listCities } from '#server/features/places/service'
 import { MINUTE } from '#server/platform/clock'
 import type { Platform } from '#server/platform/platform'
@@ -94,7 +95,7 @@ function waysToWrite(name: string): string[] {
     .replace(/ ?\(.*\)|[.,'’]/g, '')
     .replace(/ ?- ?/g, ' ')
     .replace('&', 'and')
-  return plain === name ? [name] : [name, plain]
+  return plain === name || !fold(plain).trim() ? [name] : [name, plain]
 }
 
 const loaded = new WeakMap<Platform, { at: number; names: PlaceNames }>()
