@@ -10,7 +10,6 @@ import {
 import { NoContent } from '#contract/schemas/common'
 import { endSession } from '#server/features/users/sessions'
 import { EVEN_IF_SUSPENDED, PUBLIC } from '#server/platform/http/access'
-import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { requestReset, resetPassword } from './passwordReset'
 import { signIn, signUp } from './passwords'
@@ -23,13 +22,13 @@ export const accountRoutes: Routes = (router, platform) => {
   router.post(
     '/auth/signup',
     { config: PUBLIC, schema: { summary: 'Signs up by e-mail', body: SignUp, response: session } },
-    ({ body, ip }) => signUp(platform, body, networkOf(ip)),
+    ({ body, network }) => signUp(platform, body, network),
   )
 
   router.post(
     '/auth/signin',
     { config: PUBLIC, schema: { summary: 'Signs in by e-mail', body: SignIn, response: session } },
-    ({ body, ip }) => signIn(platform, body, networkOf(ip)),
+    ({ body, network }) => signIn(platform, body, network),
   )
 
   router.post(
@@ -51,8 +50,8 @@ export const accountRoutes: Routes = (router, platform) => {
         response: done,
       },
     },
-    async ({ body, ip }, reply) => {
-      await requestReset(platform, body.email, networkOf(ip))
+    async ({ body, network }, reply) => {
+      await requestReset(platform, body.email, network)
       return reply.code(204).send(null)
     },
   )
@@ -67,7 +66,7 @@ export const accountRoutes: Routes = (router, platform) => {
         response: session,
       },
     },
-    ({ body, ip }) => resetPassword(platform, body, networkOf(ip)),
+    ({ body, network }) => resetPassword(platform, body, network),
   )
 
   router.get(

@@ -9,7 +9,6 @@ import {
 import { deleteAccount } from '#server/features/deletion/service'
 import { endAllSessions } from '#server/features/users/sessions'
 import { PUBLIC } from '#server/platform/http/access'
-import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { beginApple, completeApple, readAppleNotification } from './appleFlow'
 
@@ -24,7 +23,7 @@ export const appleRoutes: Routes = (router, platform) => {
         response: { 200: AppleRequest },
       },
     },
-    ({ body, ip }) => beginApple(platform, body, networkOf(ip)),
+    ({ body, network }) => beginApple(platform, body, network),
   )
 
   router.post(

@@ -13,7 +13,6 @@ import { APP_RETURN_ADDRESS } from '#contract/social'
 import { createReader } from '#server/features/pages/reader'
 import { reopenAppPage } from '#server/features/pages/reopenAppPage'
 import { PUBLIC } from '#server/platform/http/access'
-import { networkOf } from '#server/platform/http/networkOf'
 import type { Routes } from '#server/platform/http/routes'
 import { signUp } from './admission'
 import { begin, complete, exchange } from './redirectFlow'
@@ -41,8 +40,8 @@ export const socialRoutes: Routes = (router, platform) => {
         response: onward,
       },
     },
-    async ({ params, query, ip }, reply) =>
-      sendOnward(reply, await begin(platform, params.provider, query, networkOf(ip))),
+    async ({ params, query, network }, reply) =>
+      sendOnward(reply, await begin(platform, params.provider, query, network)),
   )
 
   router.get(
@@ -84,6 +83,6 @@ export const socialRoutes: Routes = (router, platform) => {
         response: { 200: Session },
       },
     },
-    ({ body, ip }) => signUp(platform, body, networkOf(ip)),
+    ({ body, network }) => signUp(platform, body, network),
   )
 }

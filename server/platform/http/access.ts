@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { SESSION_EXPIRED_HEADER } from '#contract/headers'
 import { Refusal } from '../errors'
 import type { Member } from '../viewer'
+import { networkOf } from './networkOf'
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -15,6 +16,8 @@ declare module 'fastify' {
     viewer: Member | null
     /** The viewer, on a route that guests cannot reach. */
     readonly member: Member
+    /** What a limit counts by when there is no account to count by. */
+    readonly network: string
   }
 }
 
@@ -34,6 +37,11 @@ export function guardRoutes(
     getter(this: FastifyRequest) {
       if (!this.viewer) throw new Refusal('sign_in_required')
       return this.viewer
+    },
+  })
+  app.decorateRequest('network', {
+    getter(this: FastifyRequest) {
+      return networkOf(this.ip)
     },
   })
 
