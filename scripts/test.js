@@ -1,10 +1,11 @@
 import { findBrowser } from './findBrowser.js'
+import { installBrowser } from './installBrowser.js'
 import { run } from './run.js'
 
 if (!process.env.TEST_DATABASE_URL) {
   console.log('TEST_DATABASE_URL is not set: the server is tested on SQLite alone, not PostgreSQL.')
 }
-if (!findBrowser()) run('npx', ['playwright', 'install', '--with-deps', 'chromium'])
+if (!findBrowser()) installBrowser()
 
 run('npx', ['vitest', 'run'])
 run('npx', ['playwright', 'test'])
